@@ -1,0 +1,4 @@
+export interface Haptics {
+  playSoftImpact(): void;
+  playSelection(): void;
+}

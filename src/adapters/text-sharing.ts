@@ -1,0 +1,4 @@
+export interface TextSharing {
+  /** Opens the system share sheet with `message`. */
+  shareText(message: string): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import type { SqlExecutor } from '../adapters/sql-database';
+import type { Favourite } from '../domain/text/favourite';
+import type { TextRef } from '../domain/text/text-ref';
+import { insertRows } from './insert-rows';
+
+type FavouriteRow = { text_kind: TextRef['kind']; text_id: string; added_at: string };
+
+/** Returns the favourites in rotation order. */
+export async function listFavourites(executor: SqlExecutor): Promise<Favourite[]> {
+  const rows = await executor.execute<FavouriteRow>(
+    'SELECT * FROM favourites ORDER BY added_at, row_id',
+  );
+  return rows.map((row) => ({
+    textRef: { kind: row.text_kind, id: row.text_id },
+    addedAt: row.added_at,
+  }));
+}
+
+export function insertFavourites(
+  executor: SqlExecutor,
+  favourites: readonly Favourite[],
+): Promise<void> {
+  const rows = favourites.map(({ textRef, addedAt }) => ({
+    text_kind: textRef.kind,
+    text_id: textRef.id,
+    added_at: addedAt,
+  }));
+  return insertRows(executor, 'favourites', rows);
+}

@@ -1,0 +1,1 @@
+export const PRAYER_SEARCH_INDEX: readonly string[] = [];
