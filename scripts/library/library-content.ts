@@ -43,6 +43,7 @@ function createFallbackVerse(id: string, text: string): Verse {
     superscription: null,
     lines: [{ style: 'prose', text }],
     startsBlock: true,
+    startsStanza: false,
     endsChapter: false,
   };
 }

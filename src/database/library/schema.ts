@@ -7,6 +7,7 @@ const SCHEMA_STATEMENTS = [
     text TEXT NOT NULL,
     line_styles TEXT NOT NULL,
     starts_block INTEGER NOT NULL,
+    starts_stanza INTEGER NOT NULL,
     ends_chapter INTEGER NOT NULL,
     heading TEXT,
     superscription TEXT

@@ -15,6 +15,7 @@ type VerseRow = {
   text: string;
   line_styles: string;
   starts_block: number;
+  starts_stanza: number;
   ends_chapter: number;
   heading: string | null;
   superscription: string | null;
@@ -49,6 +50,11 @@ export async function listChapterVerses(
   return verses;
 }
 
+export async function listAllVerses(executor: SqlExecutor): Promise<Verse[]> {
+  const rows = await executor.execute<VerseRow>('SELECT * FROM verses ORDER BY verse_key');
+  return rows.map(parseVerseRow);
+}
+
 export function insertVerses(executor: SqlExecutor, verses: readonly Verse[]): Promise<void> {
   return insertRows(executor, 'verses', verses.map(createVerseRow));
 }
@@ -59,6 +65,7 @@ function createVerseRow(verse: Verse): VerseRow {
     text: joinLines(verse.lines),
     line_styles: verse.lines.map((line) => line.style).join(' '),
     starts_block: Number(verse.startsBlock),
+    starts_stanza: Number(verse.startsStanza),
     ends_chapter: Number(verse.endsChapter),
     heading: verse.heading,
     superscription: verse.superscription,
@@ -73,6 +80,7 @@ function parseVerseRow(row: VerseRow): Verse {
     superscription: row.superscription,
     lines: row.text.split('\n').map((text, index) => ({ style: styles[index] as LineStyle, text })),
     startsBlock: row.starts_block === 1,
+    startsStanza: row.starts_stanza === 1,
     endsChapter: row.ends_chapter === 1,
   };
 }

@@ -1,5 +1,5 @@
 import { isValidChapter, type ChapterRef } from './chapter';
-import { getVerseKey } from './verse';
+import { getVerseKey, type VerseRef } from './verse';
 
 /** An inclusive verse range within one chapter. */
 export interface PassageRange extends ChapterRef {
@@ -9,9 +9,13 @@ export interface PassageRange extends ChapterRef {
 
 const PASSAGE_ID_PATTERN = /^(\w{3})-(\d{1,3})-(\d{1,3})(?:-(\d{1,3}))?$/;
 
+export function formatVerseId({ bookCode, chapter, verse }: VerseRef): string {
+  return `${bookCode}-${chapter}-${verse}`;
+}
+
 /** Returns `PSA-118-24` for one verse and `PSA-23-1-6` for several. */
 export function formatPassageId({ bookCode, chapter, verseStart, verseEnd }: PassageRange): string {
-  const firstVerseId = `${bookCode}-${chapter}-${verseStart}`;
+  const firstVerseId = formatVerseId({ bookCode, chapter, verse: verseStart });
   return verseEnd === verseStart ? firstVerseId : `${firstVerseId}-${verseEnd}`;
 }
 

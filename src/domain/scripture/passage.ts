@@ -35,11 +35,13 @@ export function createPassage(range: PassageRange, verses: readonly Verse[]): Pa
 }
 
 export function createPassagePreview({ id, bookCode, reference, lines }: Passage): PassagePreview {
-  const preview = lines
-    .filter((line) => line.style !== 'selah')
-    .map((line) => line.text)
-    .join(' ');
+  const preview = removeLineBreaks(joinLines(lines.filter((line) => line.style !== 'selah')));
   return { id, bookCode, reference, preview };
+}
+
+/** Replaces each line break with a space, except after an em dash, which is set without one. */
+export function removeLineBreaks(text: string): string {
+  return text.replaceAll('—\n', '—').replaceAll('\n', ' ');
 }
 
 function mergeVerseLines(verses: readonly Verse[]): TextLine[] {
@@ -48,7 +50,7 @@ function mergeVerseLines(verses: readonly Verse[]): TextLine[] {
     verse.lines.forEach((line, lineIndex) => {
       const previousLine = mergedLines.at(-1);
       if (previousLine && lineIndex === 0 && !verse.startsBlock) {
-        previousLine.text += ` ${line.text}`;
+        previousLine.text = removeLineBreaks(joinLines([previousLine, line]));
       } else {
         mergedLines.push({ ...line });
       }

@@ -14,6 +14,8 @@ export interface Verse extends VerseRef {
   lines: TextLine[];
   /** False when the first line continues the last line of the previous verse. */
   startsBlock: boolean;
+  /** True when a blank line separates this verse from the previous one. */
+  startsStanza: boolean;
   endsChapter: boolean;
 }
 
