@@ -57,3 +57,52 @@ export function insertSchedules(
 ): Promise<void> {
   return insertRows(executor, 'schedules', schedules.map(encodeSchedule));
 }
+
+export async function findSchedule(executor: SqlExecutor, id: string): Promise<Schedule | null> {
+  const [row] = await executor.execute<ScheduleRow>('SELECT * FROM schedules WHERE id = ?', [id]);
+  return row ? decodeSchedule(row) : null;
+}
+
+export async function updateSchedule(executor: SqlExecutor, schedule: Schedule): Promise<void> {
+  const { id, ...columns } = encodeSchedule(schedule);
+  const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
+  await executor.execute(`UPDATE schedules SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...Object.values(columns),
+    id,
+  ]);
+}
+
+export async function deleteScheduleRow(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute('DELETE FROM schedules WHERE id = ?', [id]);
+}
+
+/** Points every schedule that uses the custom prayer at the rotation of favourites. */
+export async function switchPrayerSchedulesToRotation(
+  executor: SqlExecutor,
+  prayerId: string,
+): Promise<void> {
+  await executor.execute(
+    `UPDATE schedules SET text_kind = 'rotate', text_id = NULL
+     WHERE text_kind = 'custom' AND text_id = ?`,
+    [prayerId],
+  );
+}
+
+/** Moves every later `activeSince` back to `utcTimestamp`. */
+export async function clampActiveSince(executor: SqlExecutor, utcTimestamp: string): Promise<void> {
+  await executor.execute('UPDATE schedules SET active_since = ? WHERE active_since > ?', [
+    utcTimestamp,
+    utcTimestamp,
+  ]);
+}
+
+/** Moves every earlier `activeSince` forward to `utcTimestamp`. */
+export async function advanceActiveSince(
+  executor: SqlExecutor,
+  utcTimestamp: string,
+): Promise<void> {
+  await executor.execute('UPDATE schedules SET active_since = ? WHERE active_since < ?', [
+    utcTimestamp,
+    utcTimestamp,
+  ]);
+}

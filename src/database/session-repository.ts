@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../adapters/sql-database';
-import type { Session } from '../domain/scheduling/session';
+import type { SessionSummary } from '../domain/scheduling/scheduling-state';
+import type { Session, SessionOutcome } from '../domain/scheduling/session';
 import { insertRows } from './insert-rows';
 import { decodeSession, encodeSession, type SessionRow } from './session-row';
 
@@ -54,4 +55,72 @@ export async function listCompletedSessions(
 
 export function insertSessions(executor: SqlExecutor, sessions: readonly Session[]): Promise<void> {
   return insertRows(executor, 'sessions', sessions.map(encodeSession));
+}
+
+/** Returns the open sessions in the order in which they were opened. */
+export async function listOpenSessions(executor: SqlExecutor): Promise<Session[]> {
+  const rows = await executor.execute<SessionRow>(
+    "SELECT * FROM sessions WHERE state = 'open' ORDER BY julianday(opened_at), rowid",
+  );
+  return rows.map(decodeSession);
+}
+
+/** Returns the sessions of the occurrences on or after `firstDate`, by occurrence key. */
+export async function readSessionSummaries(
+  executor: SqlExecutor,
+  firstDate: string,
+): Promise<Map<string, SessionSummary>> {
+  // Listing every state lets SQLite seek local_date in sessions_by_state instead of scanning.
+  const rows = await executor.execute<SessionSummary & { key: string }>(
+    `SELECT occurrence_key AS key, state, opened_at AS openedAt FROM sessions
+     WHERE state IN ('open', 'completed', 'skipped', 'missed') AND local_date >= ?
+       AND occurrence_key IS NOT NULL`,
+    [firstDate],
+  );
+  return new Map(rows.map((row) => [row.key, row]));
+}
+
+/** Returns the ended session, or null when no session with that id is open. */
+export async function endOpenSession(
+  executor: SqlExecutor,
+  id: string,
+  { state, method, completedAt }: SessionOutcome,
+): Promise<Session | null> {
+  const [row] = await executor.execute<SessionRow>(
+    `UPDATE sessions SET state = ?, method = ?, completed_at = ?
+     WHERE id = ? AND state = 'open' RETURNING *`,
+    [state, method, completedAt, id],
+  );
+  return row ? decodeSession(row) : null;
+}
+
+export async function markSessionMissed(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute(
+    `UPDATE sessions
+     SET state = 'missed', title_snapshot = '', text_snapshot = '', locale_snapshot = NULL
+     WHERE id = ?`,
+    [id],
+  );
+}
+
+export async function deleteMissedSession(
+  executor: SqlExecutor,
+  occurrenceKey: string,
+): Promise<void> {
+  await executor.execute("DELETE FROM sessions WHERE occurrence_key = ? AND state = 'missed'", [
+    occurrenceKey,
+  ]);
+}
+
+/** Returns those of `occurrenceKeys` that have a session. */
+export async function listStoredOccurrenceKeys(
+  executor: SqlExecutor,
+  occurrenceKeys: readonly string[],
+): Promise<string[]> {
+  const rows = await executor.execute<{ key: string }>(
+    `SELECT occurrence_key AS key FROM sessions
+     WHERE occurrence_key IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(occurrenceKeys)],
+  );
+  return rows.map((row) => row.key);
 }

@@ -52,7 +52,7 @@ function listFuturePrompts(state: SchedulingState, count: number): PlannedPrompt
   );
 }
 
-/** Returns the prompts that need a trigger: a snoozed one, then the soonest occurrences. */
+/** Returns the prompts of the soonest occurrences and of a snooze, in chronological order. */
 export function planPrompts(
   state: SchedulingState,
   occurrenceCount = PLANNED_OCCURRENCE_COUNT,
@@ -61,9 +61,8 @@ export function planPrompts(
   const futurePrompts = listFuturePrompts(state, occurrenceCount);
   if (snoozedPrompt === null) return futurePrompts;
 
-  const snoozedKey = snoozedPrompt.occurrence.key;
-  return [
-    snoozedPrompt,
-    ...futurePrompts.filter(({ occurrence }) => occurrence.key !== snoozedKey),
-  ];
+  return futurePrompts
+    .filter(({ occurrence }) => occurrence.key !== snoozedPrompt.occurrence.key)
+    .concat(snoozedPrompt)
+    .sort((first, second) => first.promptTime.toMillis() - second.promptTime.toMillis());
 }

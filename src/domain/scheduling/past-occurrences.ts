@@ -1,4 +1,4 @@
-import type { DateTime } from 'luxon';
+import { DateTime } from 'luxon';
 
 import { isPausedAt } from './notification-state';
 import { listMergedOccurrences, type Occurrence } from './occurrences';
@@ -13,8 +13,14 @@ function listActiveOccurrences(
   earliestTime: DateTime,
   includesKey?: (occurrenceKey: string) => boolean,
 ): Occurrence[] {
+  if (enabledSchedules.length === 0) return [];
+
+  const firstActivation = Math.min(
+    ...enabledSchedules.map(({ activeSince }) => Date.parse(activeSince)),
+  );
+  const startMillis = Math.max(earliestTime.toMillis() + 1, firstActivation);
   const range = {
-    start: earliestTime.plus({ milliseconds: 1 }),
+    start: DateTime.fromMillis(startMillis, { zone: currentTime.zone }),
     end: currentTime.plus({ milliseconds: 1 }),
   };
   return listMergedOccurrences(enabledSchedules, range, includesKey).filter(

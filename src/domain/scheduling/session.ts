@@ -38,6 +38,14 @@ export interface Session {
   method: CompletionMethod | null;
 }
 
+export type SessionOutcome = Pick<Session, 'state' | 'method' | 'completedAt'>;
+
+export const SKIPPED_OUTCOME: SessionOutcome = {
+  state: 'skipped',
+  method: null,
+  completedAt: null,
+};
+
 export type SessionText = Pick<
   Session,
   'textRef' | 'titleSnapshot' | 'textSnapshot' | 'localeSnapshot'
