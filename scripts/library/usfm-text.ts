@@ -1,13 +1,14 @@
 /** Applied in order: markup first, then conversion artifacts, then the spacing that both leave. */
 const CLEANUP_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
-  // A footnote becomes a space, because the source sometimes has none beside it.
-  [/\\f .*?\\f\*/g, ' '],
-  // The markers around the words of Jesus.
-  [/\\wj\*?/g, ' '],
+  // Footnotes, and the markers around the words of Jesus.
+  [/\\f .*?\\f\*|\\wj[ *]/g, ''],
   // Placeholders for untranslated words, and for a quotation that continues in the next chapter.
-  [/\bvvv\b|\. \. \.(?! \.)|\[’’\]/g, ' '],
+  [/\bvvv\b|\. \. \.|\[’’\]/g, ' '],
   // Brackets around words that the translators supplied.
   [/[[\]]/g, ''],
+  // A missing space after punctuation, usually where a footnote was.
+  [/([a-z][,.;:?!])(?=[A-Za-z“])/g, '$1 '],
+  // Stray spaces.
   [/\s+/g, ' '],
   [/ ?— ?/g, '—'],
   [/([“‘(]) /g, '$1'],
