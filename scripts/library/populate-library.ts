@@ -4,6 +4,7 @@ import { insertLibraryMetadata } from '../../src/database/library/metadata-repos
 import { createLibrarySchema } from '../../src/database/library/schema';
 import { insertVerses } from '../../src/database/library/verse-repository';
 import type { LibraryContent } from './library-content';
+import { createSearchIndex } from './search-index';
 
 /** Writes the schema, `content` and the search index into an empty database. */
 export async function populateLibrary(
@@ -14,5 +15,6 @@ export async function populateLibrary(
   await insertLibraryMetadata(executor, content);
   await insertVerses(executor, content.verses);
   await insertCuratedPassages(executor, content.curatedPassages);
+  await createSearchIndex(executor);
   await executor.execute('VACUUM');
 }
