@@ -1,0 +1,37 @@
+import type { SqlExecutor } from '../../src/adapters/sql-database';
+import { listCuratedPassageIds } from '../../src/database/library/curation-repository';
+import { writeSearchIndex } from '../../src/database/library/search-schema';
+import { listAllVerses } from '../../src/database/library/verse-repository';
+import { parsePassageId } from '../../src/domain/scripture/passage-id';
+import { getVerseKey } from '../../src/domain/scripture/verse';
+import { rankByProminence } from '../../src/domain/search/prominence';
+import type { VocabularyWord } from '../../src/domain/search/verse-terms';
+import { splitWords } from '../../src/domain/search/words';
+import { joinLines } from '../../src/domain/text/prayer-text';
+
+/** Indexes the verses of a library that already has its verses and curated passages. */
+export async function createSearchIndex(executor: SqlExecutor): Promise<void> {
+  const curatedIds = await listCuratedPassageIds(executor);
+  const curatedRanges = curatedIds.flatMap((id) => parsePassageId(id) ?? []);
+
+  const verses = rankByProminence(await listAllVerses(executor), curatedRanges).map(
+    ({ verse, prominence }) => ({
+      verseKey: getVerseKey(verse),
+      prominence,
+      words: splitWords(joinLines(verse.lines)),
+    }),
+  );
+  await writeSearchIndex(executor, verses, createVocabulary(verses.map(({ words }) => words)));
+}
+
+/** Returns each distinct word, commonest first. */
+function createVocabulary(wordsByVerse: readonly string[][]): VocabularyWord[] {
+  const verseCounts = new Map<string, number>();
+  for (const words of wordsByVerse) {
+    for (const word of new Set(words)) verseCounts.set(word, (verseCounts.get(word) ?? 0) + 1);
+  }
+  return Array.from(verseCounts, ([word, verseCount]) => ({
+    word,
+    frequency: verseCount / wordsByVerse.length,
+  })).sort((first, second) => second.frequency - first.frequency);
+}

@@ -1,0 +1,57 @@
+import type { TypedBookName } from './book-matching';
+import { convertNumeralsToDigits } from './numerals';
+
+type Rewrite = readonly [pattern: RegExp, replacement: string];
+
+/** Separates digits from letters and removes the words that do not affect the passage. */
+const WORD_REWRITES: readonly Rewrite[] = [
+  [/[\u2010-\u2015\u2212~]/g, '-'],
+  [/['’]/g, ''],
+  [/[\s"“”‘()[\]!?_/]+/g, ' '],
+  [/\b(1)st|\b(2)nd|\b(3)rd/g, '$1$2$3 '],
+  [/^ ?(?:the )?(\d+)(?:st|nd|rd|th)? +(psalm)/, '$2 $1'],
+  [/(\d) ?(?:[ab]|ff?)\b/g, '$1'],
+  [/(\d)(?=[a-z])|([a-z])(?=\d)/g, '$1$2 '],
+  [/\b(?:amp|asv|bsb|h?csb|esv|n?kjv|msg|nasb|net|niv|nlt|n?rsv|web)\b/g, ''],
+  [/\b(?:the )?first\b/g, '1'],
+  [/\b(?:the )?second\b/g, '2'],
+  [/\b(?:the )?third\b/g, '3'],
+  [/\b(?:the )?(?:book|gospel|letter|epistle) (?:of|according to|to the|to)\b/g, ''],
+  [/\b(?:st|saint)\b\.?(?= ?[a-z])/g, ''],
+  [/^(i{1,3})(?=sam|k|ch|co|th|ti|p|j)/, '$1 '],
+];
+
+/** Reduces what follows the book to digits, `:` between numbers, `-` in a range and `,` in a list. */
+const SEPARATOR_REWRITES: readonly Rewrite[] = [
+  [/([a-z][ .,]+)(?:chapters?|chapte|chapt|chap|cha|ch|c)\b/g, '$1'],
+  [/\b(?:verses?|vers|ver|ve|vss?|vv?)\b/g, ':'],
+  [/(\d) +(?:to|through|thru)\b/g, '$1-'],
+  [/(\d) *(?:and\b|[&+])/g, '$1,'],
+  [/(\d)[ .,;]*:[ .:]*|(\d)[ .;]+(?=\d)/g, '$1$2:'],
+  [/[ .;]/g, ''],
+  [/-+/g, '-'],
+  [/^[:,-]+|[:,-]+$/g, ''],
+];
+
+const REFERENCE_PATTERN = /^([1-3])?-?([a-z]{1,24})[:,-]*(\d+(?:[:,-]\d+)*)?$/;
+
+export interface TypedReference extends TypedBookName {
+  /** The chapter and verses, such as `3:16-18,20`; empty when only a book was typed. */
+  locator: string;
+}
+
+/** Splits "First Peter ch. 5, v. 7" into 1, `peter` and `5:7`. Returns null for any other shape. */
+export function splitReference(query: string): TypedReference | null {
+  const digitText = convertNumeralsToDigits(applyRewrites(query.toLowerCase(), WORD_REWRITES));
+  const compactText = applyRewrites(digitText, SEPARATOR_REWRITES);
+
+  const [, ordinal, letters, locator = ''] = REFERENCE_PATTERN.exec(compactText) ?? [];
+  return letters ? { ordinal: ordinal ? Number(ordinal) : null, letters, locator } : null;
+}
+
+function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
+  return rewrites.reduce(
+    (rewrittenText, [pattern, replacement]) => rewrittenText.replace(pattern, replacement),
+    text,
+  );
+}
