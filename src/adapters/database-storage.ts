@@ -8,5 +8,6 @@ export interface DatabaseStorage {
   openLibraryDatabase(): Promise<SqlDatabase>;
   /** Renames the closed user database and its journal, so that the next open creates a new one. */
   archiveUserDatabase(): Promise<void>;
-  deleteArchivedDatabases(): Promise<void>;
+  /** Deletes the closed user database, its journal and every archive. */
+  deleteUserDatabases(): Promise<void>;
 }

@@ -7,6 +7,8 @@ export interface DatabaseConnection extends SqlDatabase {
    * parameter: a statement on the connection itself waits for the transaction to end.
    */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Closes the database and holds back every statement until `task` has moved or deleted it. */
+  runWhileClosed(task: () => Promise<void>): Promise<void>;
 }
 
 export async function runTransaction<Result>(
@@ -38,14 +40,17 @@ export function createConnection(openDatabase: () => Promise<SqlDatabase>): Data
     return openedDatabase;
   }
 
+  async function closeDatabase(): Promise<void> {
+    const database = openedDatabase;
+    openedDatabase = null;
+    await database?.close();
+  }
+
   return {
     execute: (sql, parameters) =>
       enqueueTask(async () => (await getDatabase()).execute(sql, parameters)),
     runTransaction: (task) => enqueueTask(async () => runTransaction(await getDatabase(), task)),
-    close: () =>
-      enqueueTask(async () => {
-        await openedDatabase?.close();
-        openedDatabase = null;
-      }),
+    close: () => enqueueTask(closeDatabase),
+    runWhileClosed: (task) => enqueueTask(() => closeDatabase().then(task)),
   };
 }

@@ -1,5 +1,5 @@
 import BetterSqlite3 from 'better-sqlite3';
-import { renameSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import { createFallbackContent, type LibraryContent } from '../../scripts/library/library-content';
 import { populateLibrary } from '../../scripts/library/populate-library';
@@ -47,14 +47,15 @@ export class FakeDatabaseStorage implements DatabaseStorage {
   async archiveUserDatabase(): Promise<void> {
     const { userDatabasePath } = this.options;
     this.memoryDatabase = null;
-    if (!userDatabasePath) return;
+    if (!userDatabasePath || !existsSync(userDatabasePath)) return;
 
     const archivePath = `${userDatabasePath}.archive-${this.archivePaths.length}`;
     renameSync(userDatabasePath, archivePath);
     this.archivePaths.push(archivePath);
   }
 
-  async deleteArchivedDatabases(): Promise<void> {
+  async deleteUserDatabases(): Promise<void> {
+    await this.archiveUserDatabase();
     for (const archivePath of this.archivePaths) rmSync(archivePath);
     this.archivePaths = [];
   }

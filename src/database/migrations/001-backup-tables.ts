@@ -1,1 +1,24 @@
-export const BACKUP_TABLES: readonly string[] = [];
+const EXPORTED_TABLE_NAMES = ['custom_prayers', 'favourites', 'schedules', 'sessions', 'settings'];
+
+const REVISION_TRIGGERS = EXPORTED_TABLE_NAMES.flatMap((tableName) =>
+  ['insert', 'update', 'delete'].map(
+    (event) =>
+      `CREATE TRIGGER ${tableName}_revision_after_${event} AFTER ${event} ON ${tableName}
+       BEGIN UPDATE data_revision SET revision = revision + 1; END`,
+  ),
+);
+
+export const BACKUP_TABLES: readonly string[] = [
+  // One row. The triggers increment it in the transaction of every change to exported data.
+  `CREATE TABLE data_revision (revision INTEGER NOT NULL) STRICT`,
+  `INSERT INTO data_revision (revision) VALUES (0)`,
+  ...REVISION_TRIGGERS,
+
+  // The files that this installation wrote, in write order. No other file is ever pruned.
+  `CREATE TABLE backup_records (
+    row_id INTEGER PRIMARY KEY,
+    file_id TEXT NOT NULL UNIQUE,
+    local_date TEXT NOT NULL,
+    is_verified INTEGER NOT NULL
+  ) STRICT`,
+];
