@@ -1,4 +1,4 @@
-import type { TextRange } from '../domain/speech/text-range';
+import type { IndexRange } from '../domain/recitation/words';
 
 export interface Voice {
   id: string;
@@ -12,7 +12,7 @@ export interface Utterance {
   /** A multiple of the normal speaking rate. */
   rate: number;
   /** Receives the range in `text` of each word as it starts. Some Android engines never call it. */
-  onWord: (range: TextRange) => void;
+  onWord: (range: IndexRange) => void;
 }
 
 export type UtteranceOutcome = 'finished' | 'stopped' | 'failed';

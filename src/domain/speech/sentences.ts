@@ -1,4 +1,4 @@
-import type { TextRange } from './text-range';
+import type { IndexRange } from '../recitation/words';
 
 /** Far below Android's limit of 4,000 characters, and short enough to highlight as a whole. */
 const MAX_SENTENCE_LENGTH = 300;
@@ -12,7 +12,7 @@ const FALLBACK_BOUNDARY_PATTERNS = [
   /[,;:،؛]\s|[，、；：—]/gu,
   /\s/gu,
   // Before any character but a combining mark or half of a surrogate pair.
-  /.(?=[^\p{M}\p{Cs}])/gu,
+  /.(?=[^\p{M}\uD800-\uDBFF])/gu,
 ];
 
 const SPEAKABLE_PATTERN = /[\p{L}\p{N}]/u;
@@ -32,8 +32,8 @@ function findSentenceEnd(text: string, start: number): number {
 }
 
 /** Returns the range of each sentence that has a word, without its surrounding whitespace. */
-export function splitSentences(text: string): TextRange[] {
-  const ranges: TextRange[] = [];
+export function splitSentences(text: string): IndexRange[] {
+  const ranges: IndexRange[] = [];
 
   let start = 0;
   while (start < text.length) {

@@ -1,17 +1,17 @@
 import type { UtteranceOutcome } from '../../adapters/speech-synthesizer';
+import type { IndexRange } from '../../domain/recitation/words';
 import { splitSentences } from '../../domain/speech/sentences';
 import type { SpeechText } from '../../domain/speech/speech-text';
 import { convertToSpokenForm } from '../../domain/speech/spoken-form';
-import type { TextRange } from '../../domain/speech/text-range';
 import type { Dependencies } from '../dependencies';
 import { startAudioActivity, type AudioActivity } from './audio-activity';
 import { getSpeechSettings } from './speech-settings';
 
 /** Each range is in the whole text. */
 interface PlaybackCallbacks {
-  onSentence?(range: TextRange): void;
+  onSentence?(range: IndexRange): void;
   /** Some Android engines report no words. */
-  onWord?(range: TextRange): void;
+  onWord?(range: IndexRange): void;
 }
 
 export type PlaybackOutcome = UtteranceOutcome | 'noOfflineVoice';

@@ -1,5 +1,0 @@
-/** UTF-16 offsets into a string: `start` is inclusive and `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
