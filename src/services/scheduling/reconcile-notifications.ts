@@ -28,13 +28,11 @@ function getReconciler({ notificationScheduler }: SchedulingDependencies): Recon
   return reconciler;
 }
 
-async function createTrigger(
-  { notificationScheduler, clock }: SchedulingDependencies,
-  trigger: NotificationTrigger,
-): Promise<void> {
-  // The timestamp can pass after the plan is derived, and the scheduler rejects a past timestamp.
-  if (trigger.timestamp <= clock.getCurrentTime().toMillis()) return;
-  await notificationScheduler.createTrigger(trigger);
+function hasSucceeded(operation: Promise<void>): Promise<boolean> {
+  return operation.then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Attempts every change, and returns whether all of them succeeded. */
@@ -42,7 +40,7 @@ async function applyPlan(
   dependencies: SchedulingDependencies,
   reconciler: Reconciler,
 ): Promise<boolean> {
-  const { notificationScheduler } = dependencies;
+  const { notificationScheduler, clock } = dependencies;
 
   // The system is read before the clock, so that a delivery in between is not taken for obsolete.
   const permissions = await notificationScheduler.getPermissions();
@@ -51,21 +49,28 @@ async function applyPlan(
   const state = await getSchedulingState(dependencies);
 
   const plannedTriggers = await listPlannedTriggers(dependencies, state);
-  const changes = diffNotifications(state, plannedTriggers, { pendingTriggers, displayedIds });
+  const { obsoleteTriggerIds, obsoleteDisplayedIds, missingTriggers } = diffNotifications(
+    state,
+    plannedTriggers,
+    { pendingTriggers, displayedIds },
+  );
   const environment = JSON.stringify([state.currentTime.zoneName, permissions]);
   const newTriggers =
-    environment === reconciler.triggerEnvironment ? changes.missingTriggers : plannedTriggers;
+    environment === reconciler.triggerEnvironment ? missingTriggers : plannedTriggers;
 
   // Cancelling first keeps the pending count within the limit of iOS.
-  const cancellations = await Promise.allSettled([
-    notificationScheduler.cancelTriggers(changes.obsoleteTriggerIds),
-    notificationScheduler.cancelDisplayedNotifications(changes.obsoleteDisplayedIds),
-  ]);
-  const creations = await Promise.allSettled(
-    newTriggers.map((trigger) => createTrigger(dependencies, trigger)),
-  );
+  const results = [
+    await hasSucceeded(notificationScheduler.cancelTriggers(obsoleteTriggerIds)),
+    await hasSucceeded(notificationScheduler.cancelDisplayedNotifications(obsoleteDisplayedIds)),
+  ];
+  // Soonest first, in case the system ends a background process part of the way through.
+  for (const trigger of newTriggers) {
+    // A timestamp can pass after the plan is derived, and the scheduler rejects a past one.
+    if (trigger.timestamp <= clock.getCurrentTime().toMillis()) continue;
+    results.push(await hasSucceeded(notificationScheduler.createTrigger(trigger)));
+  }
 
-  const isApplied = [...cancellations, ...creations].every(({ status }) => status === 'fulfilled');
+  const isApplied = !results.includes(false);
   reconciler.triggerEnvironment = isApplied ? environment : null;
   return isApplied;
 }
