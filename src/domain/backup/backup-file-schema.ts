@@ -6,14 +6,21 @@ import { settingsSchema } from '../settings/settings';
 import { localDateSchema, localTimestampSchema, utcTimestampSchema } from './timestamp-schemas';
 
 export const BACKUP_FILE_VERSION = 1;
+const MAX_RAW_TEXT_LENGTH = 100_000;
 
 const prayerFields = customPrayerInputSchema.entries;
 const scheduleFields = scheduleInputSchema.entries;
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 
+/** Rejects a text of megabytes before `schema` normalizes it and counts its code points. */
+function limitRawLength(schema: v.GenericSchema<string>): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.maxLength(MAX_RAW_TEXT_LENGTH), schema);
+}
+
 const customPrayerSchema = v.object({
   id: idSchema,
-  ...prayerFields,
+  title: limitRawLength(prayerFields.title),
+  body: limitRawLength(prayerFields.body),
   locale: v.nullish(prayerFields.locale),
   createdAt: utcTimestampSchema,
   updatedAt: utcTimestampSchema,
@@ -27,7 +34,7 @@ const favouriteSchema = v.object({
 const scheduleSchema = v.object({
   id: idSchema,
   ...scheduleFields,
-  name: v.nullish(scheduleFields.name, ''),
+  name: v.nullish(limitRawLength(scheduleFields.name), ''),
   sound: v.nullish(scheduleFields.sound, 'bell'),
   collectionIndex: v.nullish(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
 });
@@ -40,7 +47,7 @@ const sessionSchema = v.pipe(
     textRef: scheduleFields.textRef,
     rotationKind: v.nullish(v.picklist(['favourites', 'collection']), null),
     titleSnapshot: v.nullish(v.string()),
-    textSnapshot: v.string(),
+    textSnapshot: v.nullish(v.string(), null),
     localeSnapshot: v.nullish(prayerFields.locale, null),
     localDate: v.nullish(localDateSchema),
     scheduledFor: v.nullish(localTimestampSchema, null),
@@ -56,6 +63,10 @@ const sessionSchema = v.pipe(
   v.forward(
     v.check(({ state, method }) => state !== 'completed' || method !== null),
     ['method'],
+  ),
+  v.forward(
+    v.check(({ state, textSnapshot }) => state === 'missed' || textSnapshot !== null),
+    ['textSnapshot'],
   ),
 );
 

@@ -91,6 +91,14 @@ test('discards the text of a missed session', () => {
   expect(parseSession('state', 'missed')).toMatchObject({ titleSnapshot: '', textSnapshot: '' });
 });
 
+test('accepts a missed session without a text', () => {
+  const session = { ...JSON_FILE.sessions[0], state: 'missed', textSnapshot: null };
+
+  expect(parseBackupFile(editMinimalExport('sessions.0', session)).sessions[0].textSnapshot).toBe(
+    '',
+  );
+});
+
 test('switches a schedule whose prayer is absent to rotation', () => {
   const file = parseBackupFile(editMinimalExport('customPrayers', []));
 

@@ -6,15 +6,14 @@ import { FAVOURITES_ROTATION_REF, type ScheduleTextRef } from '../text/text-ref'
 import type { ValidatedFile, ValidatedSession } from './backup-file-schema';
 import type { UserData } from './user-data';
 
-const MAX_DERIVED_TITLE_LENGTH = 40;
+/** The first 40 code points. */
+const TITLE_PREFIX_PATTERN = /^.{0,40}/u;
 
 /** Returns the first line of `text`, shortened at a word boundary where it has one. */
 function deriveTitle(text: string): string {
   const [firstLine = ''] = text.trim().split(/[\r\n]/, 1);
-  const characters = Array.from(firstLine.trim().replace(/[,;:]$/, ''));
-  if (characters.length <= MAX_DERIVED_TITLE_LENGTH) return characters.join('');
-
-  const prefix = characters.slice(0, MAX_DERIVED_TITLE_LENGTH).join('');
+  const prefix = TITLE_PREFIX_PATTERN.exec(firstLine)?.[0] ?? '';
+  if (prefix === firstLine) return prefix.replace(/[\s,;:]+$/, '');
   return `${prefix.replace(/[,;:.]?\s+\S*$/, '')}…`;
 }
 
@@ -39,17 +38,17 @@ function deriveOccurrenceKey(session: ValidatedSession, usedKeys: Set<string>): 
 function deriveSessions(sessions: ValidatedSession[]): Session[] {
   const usedKeys = new Set(sessions.flatMap(({ occurrenceKey }) => occurrenceKey ?? []));
 
-  return sessions.map((session) => ({
-    ...session,
-    occurrenceKey: deriveOccurrenceKey(session, usedKeys),
-    localDate: deriveLocalDate(session),
-    titleSnapshot: session.titleSnapshot || deriveTitle(session.textSnapshot),
-    ...(session.state === 'missed' && {
-      titleSnapshot: '',
-      textSnapshot: '',
-      localeSnapshot: null,
-    }),
-  }));
+  return sessions.map((session) => {
+    const isMissed = session.state === 'missed';
+    const textSnapshot = session.textSnapshot ?? '';
+    return {
+      ...session,
+      occurrenceKey: deriveOccurrenceKey(session, usedKeys),
+      localDate: deriveLocalDate(session),
+      titleSnapshot: isMissed ? '' : session.titleSnapshot || deriveTitle(textSnapshot),
+      textSnapshot: isMissed ? '' : textSnapshot,
+    };
+  });
 }
 
 /** Fills in the absent fields, and treats a reference to an absent prayer as its deletion would. */
