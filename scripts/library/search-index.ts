@@ -5,7 +5,7 @@ import { listAllVerses } from '../../src/database/library/verse-repository';
 import { parsePassageId } from '../../src/domain/scripture/passage-id';
 import { getVerseKey } from '../../src/domain/scripture/verse';
 import { rankByProminence } from '../../src/domain/search/prominence';
-import type { VocabularyWord } from '../../src/domain/search/verse-terms';
+import type { VocabularyWord } from '../../src/domain/search/vocabulary';
 import { splitWords } from '../../src/domain/search/words';
 import { joinLines } from '../../src/domain/text/prayer-text';
 

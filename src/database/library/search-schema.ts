@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
-import type { VocabularyWord } from '../../domain/search/verse-terms';
+import type { VocabularyWord } from '../../domain/search/vocabulary';
 import { insertRows } from '../insert-rows';
 
 const SCHEMA_STATEMENTS = [

@@ -1,24 +1,28 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
-import type { Vocabulary, VocabularyWord } from '../../domain/search/verse-terms';
+import type { Vocabulary, VocabularyWord } from '../../domain/search/vocabulary';
 
 const MAX_COMPLETION_COUNT = 8;
 const MAX_LENGTH_DIFFERENCE = 2;
 
 interface RelatedWordRow extends VocabularyWord {
-  relation: 'inflections' | 'completions';
+  relation: keyof Vocabulary;
   lookupWord: string;
 }
 
-/** Finds the inflections of `lookupWords` and the completions of `prefixes`, commonest first. */
-export async function findRelatedWords(
+/**
+ * Loads the inflections of `lookupWords`. Loads the completions of `incompleteWord`, and of those
+ * `words` that the library does not contain.
+ */
+export async function loadVocabulary(
   executor: SqlExecutor,
   lookupWords: readonly string[],
-  prefixes: readonly string[],
-): Promise<Omit<Vocabulary, 'corrections'>> {
+  { words, incompleteWord }: { words: readonly string[]; incompleteWord: string | null },
+): Promise<Vocabulary> {
+  // The unary plus makes SQLite use the index on word instead of scanning in word_rank order.
   const rows = await executor.execute<RelatedWordRow>(
     `SELECT 'inflections' AS relation, value AS lookupWord, search_words.word, frequency
      FROM json_each(?)
-     CROSS JOIN search_word_stems ON search_word_stems MATCH '"' || value || '"'
+     CROSS JOIN search_word_stems('"' || value || '"')
      CROSS JOIN search_words ON word_rank = search_word_stems.rowid
      UNION ALL
      SELECT 'completions', value, word, frequency
@@ -27,39 +31,55 @@ export async function findRelatedWords(
        SELECT word_rank FROM search_words WHERE word > value AND word < value || '~'
        ORDER BY +word_rank LIMIT ${MAX_COMPLETION_COUNT}
      )
+     WHERE value = ? OR value NOT IN (SELECT word FROM search_words)
      ORDER BY frequency DESC`,
-    [JSON.stringify(lookupWords), JSON.stringify(prefixes)],
+    [
+      JSON.stringify([...new Set(lookupWords)]),
+      JSON.stringify([...new Set(words)]),
+      incompleteWord,
+    ],
   );
 
-  const relatedWords = {
+  const vocabulary = {
     inflections: new Map<string, VocabularyWord[]>(),
     completions: new Map<string, VocabularyWord[]>(),
   };
   for (const { relation, lookupWord, word, frequency } of rows) {
-    const entries = relatedWords[relation].get(lookupWord) ?? [];
-    relatedWords[relation].set(lookupWord, [...entries, { word, frequency }]);
+    const entries = vocabulary[relation].get(lookupWord) ?? [];
+    vocabulary[relation].set(lookupWord, [...entries, { word, frequency }]);
   }
-  return relatedWords;
+  return vocabulary;
 }
 
 /**
- * Returns, at the index of each of `words`, the library words of similar length that begin or end
- * as it does, commonest first.
+ * Returns for each request, commonest first, the library words that are among its `parts` or that
+ * resemble its `word`: a similar length, the same first letter or last two, and at most two
+ * letters that `word` lacks.
  */
 export async function listSpellingCandidates(
   executor: SqlExecutor,
-  words: readonly string[],
-): Promise<string[][]> {
-  // One string per word crosses the native boundary much faster than hundreds of rows.
-  const rows = await executor.execute<{ candidates: string | null }>(
-    `SELECT (
-       SELECT group_concat(word, ' ' ORDER BY word_rank) FROM search_words
-       WHERE (substr(word, 1, 1) = substr(value, 1, 1) OR substr(word, -2) = substr(value, -2))
-         AND length(word) BETWEEN length(value) - ${MAX_LENGTH_DIFFERENCE} AND length(value) + ${MAX_LENGTH_DIFFERENCE}
-         AND length(trim(word, value)) <= 4
+  requests: readonly { word: string; parts: readonly string[] }[],
+): Promise<{ word: string; candidates: string[] }[]> {
+  // One string crosses the native boundary much faster than a row per candidate.
+  const rows = await executor.execute<{ typed: string; candidates: string | null }>(
+    `WITH requests AS MATERIALIZED (
+       SELECT value ->> 'word' AS typed, value -> 'parts' AS parts,
+         replace('*[^_]*[^_]*[^_]*', '_', value ->> 'word') AS three_other_letters
+       FROM json_each(?)
+     )
+     SELECT typed, (
+       SELECT group_concat(word, ' ' ORDER BY word_rank) FROM (
+         SELECT word, word_rank FROM search_words
+         WHERE (substr(word, 1, 1) = substr(typed, 1, 1) OR substr(word, -2) = substr(typed, -2))
+           AND length(word) >= length(typed) - ${MAX_LENGTH_DIFFERENCE}
+           AND length(word) <= length(typed) + ${MAX_LENGTH_DIFFERENCE}
+           AND word NOT GLOB three_other_letters
+         UNION
+         SELECT word, word_rank FROM json_each(parts) CROSS JOIN search_words ON word = value
+       )
      ) AS candidates
-     FROM json_each(?) ORDER BY key`,
-    [JSON.stringify(words)],
+     FROM requests`,
+    [JSON.stringify(requests)],
   );
-  return rows.map(({ candidates }) => candidates?.split(' ') ?? []);
+  return rows.map((row) => ({ word: row.typed, candidates: row.candidates?.split(' ') ?? [] }));
 }

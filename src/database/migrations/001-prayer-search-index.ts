@@ -1,6 +1,9 @@
-/** Thai, Lao, Myanmar, Khmer, kana and Han, as in `UNSPACED_CHARACTERS` of the query tokenizer. */
+/**
+ * The `UNSPACED_CHARACTERS` of the query tokenizer, and emoji: unicode61 would join a variation
+ * selector, or an emoji newer than Unicode 6.1, to the adjacent word.
+ */
 const UNSPACED_CHARACTER_GLOB =
-  '[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u30FF\u3400-\u9FFF\u{20000}-\u{323AF}]';
+  '[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u30FF\u3400-\u9FFF\u{20000}-\u{323AF}\uFE0F\u{1F300}-\u{1FAFF}]';
 
 /**
  * Returns an SQL expression that prepares `columnName` for the unicode61 tokenizer: it removes

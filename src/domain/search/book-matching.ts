@@ -13,6 +13,7 @@ const BOOK_CODES_BY_ALIAS = new Map(
     canticleofcanticles: 'SNG',
     canticles: 'SNG',
     co: 'COL',
+    dn: 'DAN',
     ez: 'EZK EZR',
     hb: 'HEB HAB',
     jb: 'JOB',
@@ -43,6 +44,8 @@ const BOOK_CODES_BY_ALIAS = new Map(
 );
 
 const MIN_MISSPELLING_LENGTH = 4;
+/** Accepts "Duet" and "Zach", but not "hope" for Hosea. */
+const MAX_ABBREVIATION_EDIT_COST = 0.75;
 
 const BOOK_NAMES = BOOKS.map((book) => ({
   book,
@@ -79,18 +82,23 @@ export function matchBooksApproximately(typedName: TypedBookName): Book[] {
 
   const misspelledBooks = selectMisspelledBooks(typedName, (name) => name.letters);
   if (misspelledBooks.length > 0) return misspelledBooks;
-  return selectMisspelledBooks(typedName, (name) => name.letters.slice(0, letters.length));
+  return selectMisspelledBooks(
+    typedName,
+    (name) => name.letters.slice(0, letters.length),
+    MAX_ABBREVIATION_EDIT_COST,
+  );
 }
 
 function selectMisspelledBooks(
   typedName: TypedBookName,
   getSpelling: (name: BookName) => string,
+  maxEditCost?: number,
 ): Book[] {
   const getStem = (name: BookName): string => simplifySpelling(getSpelling(name));
   const stems = [...new Set(BOOK_NAMES.map(getStem))];
 
-  return findSpellingCorrections(simplifySpelling(typedName.letters), stems).flatMap((stem) =>
-    selectBooks(typedName, (name) => getStem(name) === stem),
+  return findSpellingCorrections(simplifySpelling(typedName.letters), stems, maxEditCost).flatMap(
+    (stem) => selectBooks(typedName, (name) => getStem(name) === stem),
   );
 }
 

@@ -1,4 +1,6 @@
-/** Archaic words, contractions and British spellings that no suffix rule covers. */
+import { findNumberWord } from './numerals';
+
+/** Archaic words and contractions that no suffix rule covers. */
 const MODERN_WORDS = new Map(
   Object.entries({
     thee: 'you',
@@ -35,7 +37,6 @@ const MODERN_WORDS = new Map(
     thereof: 'its',
     yea: 'even',
     nay: 'no',
-    lo: 'behold',
     verily: 'truly',
     brethren: 'brothers',
     nigh: 'near',
@@ -66,8 +67,9 @@ const SUFFIX_RULES: readonly [RegExp, string][] = [
   [/(...)is(e|es|ed|ing)$/, '$1iz$2'],
 ];
 
+/** Returns the word that the library writes instead of `word`. */
 export function findModernWord(word: string): string | undefined {
-  return MODERN_WORDS.get(word);
+  return MODERN_WORDS.get(word) ?? findNumberWord(word);
 }
 
 /** Returns the spellings that `word` would have if its suffix is archaic or British. */

@@ -7,6 +7,8 @@ const VALUES_BY_WORD = new Map([
   ...TENS_WORDS.map((word, index) => [word, (index + 2) * 10] as const),
 ]);
 
+const WORDS_BY_DIGITS = new Map(Array.from(VALUES_BY_WORD, ([word, value]) => [`${value}`, word]));
+
 const DIGIT_WORD = `(?:${UNIT_WORDS.slice(1, 10).join('|')})`;
 const BELOW_HUNDRED = `(?:(?:${TENS_WORDS.join('|')})(?:[ -]${DIGIT_WORD})?|${UNIT_WORDS.join('|')})`;
 const NUMBER_WORDS_PATTERN = new RegExp(
@@ -14,8 +16,9 @@ const NUMBER_WORDS_PATTERN = new RegExp(
   'g',
 );
 
-/** 1 to 199, except a lone c or v, which abbreviates "chapter" or "verse". */
-const ROMAN_NUMERAL_PATTERN = /\b(?![cv]\b)(?=[clxvi])c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})\b/g;
+/** 1 to 199, except c, v and lv, which abbreviate "chapter", "verse" and "Leviticus". */
+const ROMAN_NUMERAL_PATTERN =
+  /\b(?!(?:c|v|^lv)\b)(?=[clxvi])c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})\b/g;
 const ROMAN_DIGIT_VALUES: Readonly<Record<string, number>> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 
 /** Rewrites the number words and Roman numerals of the lowercase `text` as digits. */
@@ -23,6 +26,11 @@ export function convertNumeralsToDigits(text: string): string {
   return text
     .replace(NUMBER_WORDS_PATTERN, (words) => `${parseNumberWords(words)}`)
     .replace(ROMAN_NUMERAL_PATTERN, (numeral) => numeral && `${parseRomanNumeral(numeral)}`);
+}
+
+/** Returns "forty" for "40", and undefined for a number that is not one word. */
+export function findNumberWord(digits: string): string | undefined {
+  return WORDS_BY_DIGITS.get(digits);
 }
 
 function parseNumberWords(words: string): number {

@@ -1,15 +1,17 @@
 import { getVerseKeyRange, type PassageRange } from '../scripture/passage-id';
 import { getVerseKey, type Verse } from '../scripture/verse';
 
-/** The weights sum to 1, and the first exceeds the last two, so that every curated verse leads. */
+/** The weights sum to 1, and the first exceeds the last three, so that every curated verse leads. */
 const CURATED_WEIGHT = 0.45;
-const SHORT_PASSAGE_WEIGHT = 0.15;
-const CHAPTER_WEIGHT = 0.15;
-const BOOK_WEIGHT = 0.25;
+const SHORT_PASSAGE_WEIGHT = 0.14;
+const SECTION_START_WEIGHT = 0.04;
+const CHAPTER_WEIGHT = 0.13;
+const BOOK_WEIGHT = 0.24;
 
 /**
  * Orders `verses` by an estimate, from 0 to 1, of how well each is known. A verse gains from being
- * curated, most in a short passage, and from the curated share of its chapter and of its book.
+ * curated, most in a short passage; from starting a section; and from the curated share of its
+ * chapter and of its book.
  */
 export function rankByProminence(
   verses: readonly Verse[],
@@ -35,7 +37,8 @@ export function rankByProminence(
       const passageLength = passageLengths.get(getVerseKey(verse));
       const verseScore = passageLength ? CURATED_WEIGHT + SHORT_PASSAGE_WEIGHT / passageLength : 0;
       const contextScore = CHAPTER_WEIGHT * scoreChapter(verse) + BOOK_WEIGHT * scoreBook(verse);
-      return { verse, prominence: verseScore + contextScore };
+      const sectionScore = verse.heading === null ? 0 : SECTION_START_WEIGHT;
+      return { verse, prominence: verseScore + sectionScore + contextScore };
     })
     .sort((first, second) => second.prominence - first.prominence);
 }

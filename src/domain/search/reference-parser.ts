@@ -53,16 +53,16 @@ function matchNumberedReference(reference: TypedReference): Book[] {
 /** Stricter, because "is", "I am" and "so I" also have the shape of a reference. */
 function matchPlainWords(reference: TypedReference): Book[] {
   const { letters } = reference;
-  if (isStopWord(letters) || (letters.length < MIN_BOOK_PREFIX_LENGTH && /[aeiou]/.test(letters))) {
-    return [];
-  }
+  const isTooShort = letters.length < MIN_BOOK_PREFIX_LENGTH && letters !== 'ps';
+  if (isTooShort || isStopWord(letters)) return [];
+
   const books = matchBooks(reference);
   if (books.length > 0 || letters.length < MIN_MISSPELLED_BOOK_LENGTH) return books;
   return matchBooksApproximately(reference);
 }
 
 function parseLocator(book: Book, locator: string): RequestedRange[] {
-  if (book.chapterCount === 1 && !locator.includes(':')) {
+  if (book.chapterCount === 1 && !/^\d:/.test(locator)) {
     const ranges = parseVerseList(book, 1, locator);
     return locator === '1' ? [...ranges, createChapterRange(book, 1)] : ranges;
   }

@@ -8,10 +8,14 @@ const HOMOPHONE_DISCOUNT = 0.75;
 const ANAGRAM_DISCOUNT = 1.25;
 /** Candidates within this cost of the best one are as plausible, so the context decides. */
 const COST_TOLERANCE = 0.75;
+const MIN_COMPOUND_PART_LENGTH = 2;
 
 /** Returns the `candidates` of which `word` is a plausible misspelling, closest first. */
-export function findSpellingCorrections(word: string, candidates: readonly string[]): string[] {
-  const maxCost = Math.min(word.length / LETTERS_PER_EDIT, MAX_EDIT_COST);
+export function findSpellingCorrections(
+  word: string,
+  candidates: readonly string[],
+  maxCost = Math.min(word.length / LETTERS_PER_EDIT, MAX_EDIT_COST),
+): string[] {
   const [phoneticKey] = doubleMetaphone(word);
   const sortedLetters = sortLetters(word);
 
@@ -33,6 +37,13 @@ export function findSpellingCorrections(word: string, candidates: readonly strin
   return corrections
     .filter(({ cost }) => cost <= lowestCost + COST_TOLERANCE)
     .map(({ candidate }) => candidate);
+}
+
+/** Returns each way to cut `word` in two, as for "selfcontrol". */
+export function listSplits(word: string): string[][] {
+  return Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)]).filter((parts) =>
+    parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH),
+  );
 }
 
 function sortLetters(word: string): string {

@@ -47,28 +47,33 @@ const IRREGULAR_FORMS = [
 
 /** Single words that English translations use for the same Hebrew or Greek word. */
 const TRANSLATION_EQUIVALENTS = [
-  'shall will',
-  'upon on',
-  'my mine',
-  'whoever everyone anyone',
-  'all every everything',
   'abide remain dwell',
   'abundant full',
   'afraid fear',
+  'alien foreigner stranger sojourner',
+  'all every everything',
   'anger wrath',
   'anxious anxiety worry care',
+  'anything nothing',
   'ask request petition',
+  'beauty beautiful',
+  'beseech urge',
   'blessed happy',
   'body flesh',
   'burden load',
-  'charity love',
+  'cast throw',
   'cease stop end fail',
+  'charity love',
   'clean pure',
   'cleanse purify wash',
+  'cleave cling unite',
   'close near',
+  'comforter advocate counselor helper',
   'command commandment precept',
   'compassion mercy merciful',
+  'condemn judge',
   'confidence assurance boldness',
+  'corrupt unwholesome',
   'courage courageous',
   'deliver rescue save',
   'demon devil',
@@ -81,53 +86,90 @@ const TRANSLATION_EQUIVALENTS = [
   'eternal everlasting forever',
   'evil wicked harm',
   'faith trust believe',
+  'faithful faithfulness',
+  'fellowship communion',
+  'fornication immorality',
   'forsake abandon leave',
+  'garment clothes robe',
   'gentile nation heathen',
   'gentle meek humble lowly',
   'glad rejoice joy joyful',
   'grace favor',
   'guard keep protect preserve watch',
+  'harvest reap',
   'heaven sky',
   'hell hades sheol grave',
+  'hill mountain',
   'iniquity sin transgression trespass',
+  'insight understanding',
+  'instruct teach train',
+  'jar vessel',
+  'kill murder slay',
+  'kind kindness',
   'labor work toil',
-  'work deed',
+  'lamp candle',
   'liberty freedom',
   'longsuffering patient patience',
   'lovingkindness steadfast unfailing mercy devotion',
   'magnify exalt glorify',
   'man men people mankind',
+  'may let',
   'messiah christ',
+  'money mammon',
   'mourn weep',
+  'my mine',
+  'never not',
+  'obey keep',
   'path way',
   'perfect complete',
+  'plan purpose thought',
   'praise bless',
+  'preach proclaim declare',
+  'pride proud haughty',
+  'provide supply',
   'quiet still silent',
   'refuge shelter stronghold fortress',
+  'reward recompense',
+  'rich wealth',
   'righteous just upright',
+  'rock stone',
+  'sacrifice offering',
   'seek search',
   'servant slave',
+  'shall will',
+  'shout noise',
   'sorrow grief',
+  'sound voice',
+  'stream brook river',
   'strength strong power might mighty',
   'tempt temptation trial test',
   'thanks thanksgiving',
+  'tomorrow morrow',
   'trouble tribulation affliction suffering distress',
+  'unrighteousness wickedness',
+  'upon on',
   'vanity futile meaningless',
   'wait hope',
   'want lack need',
   'weary tired faint',
+  'whoever everyone anyone',
+  'witness testify testimony',
+  'work deed',
 ];
 
-const WORD_GROUPS = [...IRREGULAR_FORMS, ...TRANSLATION_EQUIVALENTS].map((group) =>
-  group.split(' '),
-);
+const SYNONYMS_BY_WORD = new Map<string, string[]>();
+for (const group of [...IRREGULAR_FORMS, ...TRANSLATION_EQUIVALENTS]) {
+  const words = group.split(' ');
+  for (const word of words)
+    SYNONYMS_BY_WORD.set(word, [...(SYNONYMS_BY_WORD.get(word) ?? []), ...words]);
+}
 
 /** Returns the words that share a group with `word`, or with `word` without its inflection. */
 export function listSynonyms(word: string): string[] {
   const stem = word.replace(/(...)(?:e?s|ed|ing|eth|est)$/, '$1');
   const baseForms = stem === word ? [word] : [word, stem, `${stem}e`, stem.replace(/i$/, 'y')];
 
-  return WORD_GROUPS.filter((group) => baseForms.some((form) => group.includes(form)))
-    .flat()
+  return baseForms
+    .flatMap((form) => SYNONYMS_BY_WORD.get(form) ?? [])
     .filter((synonym) => !baseForms.includes(synonym));
 }

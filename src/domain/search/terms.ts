@@ -16,6 +16,10 @@ export interface TermMatch {
 /** Returns each match of a term in `words`, in the order of `words`. */
 export type TermMatcher = (words: readonly string[]) => TermMatch[];
 
+export function createLiteralTerm(word: string): Term {
+  return { word, weightsByForm: new Map([[word, 1]]), prefixWeight: 0 };
+}
+
 /** Indexes the forms of `terms` once, so that matching costs one lookup per word. */
 export function createTermMatcher(terms: readonly Term[]): TermMatcher {
   const matchesByForm = new Map<string, Omit<TermMatch, 'wordIndex'>[]>();

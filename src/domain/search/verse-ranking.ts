@@ -1,7 +1,13 @@
 import { createTermMatcher, type Term, type TermMatch } from './terms';
 import { splitWords } from './words';
 
-export const R = { order: 0.5, prior: 0.2, length: 0.002, cutoff: 0.55, flat: 0, gap: 1 };
+// Relative to a score of 1 for containing every term.
+const WORD_ORDER_WEIGHT = 0.7;
+const PROMINENCE_WEIGHT = 0.38;
+const PENALTY_PER_WORD = 0.003;
+
+/** A verse below this share of the best score is unrelated to the query. */
+const MIN_RELATIVE_SCORE = 0.5;
 
 export interface IndexedVerse {
   verseKey: number;
@@ -10,52 +16,62 @@ export interface IndexedVerse {
   prominence: number;
 }
 
+/** Orders `verses` by their similarity to `terms`, and removes the unrelated ones. */
 export function rankVerses(
   verses: readonly IndexedVerse[],
   terms: readonly Term[],
 ): IndexedVerse[] {
   const matchTerms = createTermMatcher(terms);
-  const totalWeight = terms.reduce(
-    (sum, term) => sum + Math.max(0, ...term.weightsByForm.values()) + R.flat,
-    0,
-  );
+  const totalWeight = sumValues(terms.map((term) => Math.max(0, ...term.weightsByForm.values())));
+  const termPairCount = Math.max(terms.length - 1, 1);
+
+  function scoreVerse({ text, prominence }: IndexedVerse): number {
+    const words = splitWords(text);
+    const matches = matchTerms(words);
+    return (
+      sumTermWeights(matches) / totalWeight +
+      (WORD_ORDER_WEIGHT * scoreWordOrder(matches)) / termPairCount +
+      PROMINENCE_WEIGHT * prominence -
+      PENALTY_PER_WORD * words.length
+    );
+  }
 
   const scoredVerses = verses
-    .map((verse) => {
-      const words = splitWords(verse.text);
-      const matches = matchTerms(words);
-      const coverage = sumBestWeights(matches) / totalWeight;
-      const wordOrder = scoreWordOrder(matches) / Math.max(terms.length - 1, 1);
-      return {
-        verse,
-        score:
-          coverage + R.order * wordOrder + R.prior * verse.prominence - R.length * words.length,
-      };
-    })
+    .map((verse) => ({ verse, score: scoreVerse(verse) }))
     .sort((first, second) => second.score - first.score);
-  const minScore = (scoredVerses[0]?.score ?? 0) * R.cutoff;
+  const minScore = (scoredVerses[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
   return scoredVerses.filter(({ score }) => score >= minScore).map(({ verse }) => verse);
 }
 
-function sumBestWeights(matches: readonly TermMatch[]): number {
-  const weights: number[] = [];
-  for (const { termIndex, weight } of matches)
-    weights[termIndex] = Math.max(weights[termIndex] ?? 0, weight + R.flat);
-  return weights.reduce((sum, weight) => sum + weight, 0);
+/** Counts each term once, at the weight of its best match. */
+function sumTermWeights(matches: readonly TermMatch[]): number {
+  const weightsByTerm = new Map<number, number>();
+  for (const { termIndex, weight } of matches) {
+    weightsByTerm.set(termIndex, Math.max(weightsByTerm.get(termIndex) ?? 0, weight));
+  }
+  return sumValues([...weightsByTerm.values()]);
 }
 
+/**
+ * Scores the best sequence of matches that has the query's order. Two consecutive matches earn 1
+ * when they are adjacent in both the query and the verse, 1/2 with one word between, and so on.
+ */
 function scoreWordOrder(matches: readonly TermMatch[]): number {
-  const chains: { lastMatch: TermMatch; score: number }[] = [];
+  const sequences: { lastMatch: TermMatch; score: number }[] = [];
   for (const match of matches) {
     let score = 0;
-    for (const chain of chains) {
-      const termDistance = match.termIndex - chain.lastMatch.termIndex;
-      const wordDistance = match.wordIndex - chain.lastMatch.wordIndex;
+    for (const sequence of sequences) {
+      const termDistance = match.termIndex - sequence.lastMatch.termIndex;
+      const wordDistance = match.wordIndex - sequence.lastMatch.wordIndex;
       if (termDistance > 0 && wordDistance > 0) {
-        score = Math.max(score, chain.score + 1 / Math.max(termDistance, wordDistance) ** R.gap);
+        score = Math.max(score, sequence.score + 1 / Math.max(termDistance, wordDistance));
       }
     }
-    chains.push({ lastMatch: match, score });
+    sequences.push({ lastMatch: match, score });
   }
-  return Math.max(0, ...chains.map((chain) => chain.score));
+  return Math.max(0, ...sequences.map((sequence) => sequence.score));
+}
+
+function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -1,123 +1,109 @@
-import { findModernWord, listModernSpellings } from './modern-forms';
-import { isStopWord } from './stop-words';
+import { findModernWord } from './modern-forms';
 import { listSynonyms } from './synonyms';
 import type { Term } from './terms';
+import {
+  isLibraryWord,
+  listCompounds,
+  listInflections,
+  listSpellings,
+  type Vocabulary,
+  type VocabularyWord,
+} from './vocabulary';
 
 /** The share of a word's weight that each kind of inexact match earns. */
-export const SIMILARITY = { inflection: 0.9, completion: 0.85, synonym: 0.7 };
+const SIMILARITY = { inflection: 0.9, completion: 0.85, synonym: 0.8 };
+/** Added to the inverse document frequency, so that the commonest words still count. */
+const BASE_WEIGHT = 0.5;
 
-/** A word of the library. */
-export interface VocabularyWord {
-  word: string;
-  /** The fraction of the verses that contain `word`. */
-  frequency: number;
-}
-
-/** The library's words that relate to a query, by lookup word. Each list has the likeliest first. */
-export interface Vocabulary {
-  /** The words with the same stem, including the lookup word if the library has it. */
-  inflections: ReadonlyMap<string, VocabularyWord[]>;
-  completions: ReadonlyMap<string, VocabularyWord[]>;
-  corrections: ReadonlyMap<string, VocabularyWord[]>;
-}
-
-/** Words that the index is searched for together, and that share one weight. */
+/** Library words that are searched for together and share one weight. */
 export interface FormGroup {
   forms: string[];
+  /** The fraction of the verses that contain one of `forms`. */
   frequency: number;
   weight: number;
 }
 
 export interface VerseTerm extends Term {
-  /** The library word that the user most likely means; null when there is none. */
-  likeliestForm: string | null;
+  /** The library word that the user most likely means. */
+  likeliestForm: string;
+  /** Disjoint, closest to the typed word first; empty when no library word matches. */
   formGroups: FormGroup[];
 }
 
-/** Returns the words whose inflections `createVerseTerms` needs. */
-export function listLookupWords(words: readonly string[]): string[] {
-  const lookupWords = words.flatMap((word, index) => [
-    ...listSpellings(word),
-    ...listSynonyms(findModernWord(word) ?? word),
-    ...listCompounds(words, index),
-  ]);
-  return [...new Set(lookupWords)];
-}
-
-/** Returns whether the library has a word that `word` spells, inflects or translates. */
-export function isRecognizedWord(word: string, inflections: Vocabulary['inflections']): boolean {
-  return [...listSpellings(word), ...listSynonyms(word)].some((form) => inflections.has(form));
-}
-
+/** `corrections` has the library words for each misspelled word, likeliest first. */
 export function createVerseTerms(
   words: readonly string[],
-  endsWithPrefix: boolean,
   vocabulary: Vocabulary,
+  corrections: ReadonlyMap<string, string[]>,
 ): VerseTerm[] {
+  const inflectWords = (baseWords: readonly string[]): VocabularyWord[] =>
+    baseWords.flatMap((baseWord) => listInflections(vocabulary, baseWord));
+
   return words.map((word, index) => {
-    const isPrefix = endsWithPrefix && index === words.length - 1;
-    return createVerseTerm(word, listCompounds(words, index), isPrefix, vocabulary);
+    const modernWord = findModernWord(word) ?? word;
+    const exactForm = isLibraryWord(vocabulary, modernWord) ? modernWord : null;
+    const spellings = exactForm
+      ? [exactForm, word]
+      : [...listSpellings(word), ...(corrections.get(word) ?? [])];
+    const completions = vocabulary.completions.get(word) ?? [];
+
+    const formGroups = createFormGroups([
+      { entries: inflectWords(spellings), similarity: 1 },
+      { entries: completions, similarity: SIMILARITY.completion },
+      { entries: inflectWords(listCompounds(words, index)), similarity: 1 },
+      { entries: inflectWords(listSynonyms(modernWord)), similarity: SIMILARITY.synonym },
+    ]);
+    const weightsByForm = getFormWeights(formGroups, exactForm);
+    return {
+      word,
+      weightsByForm,
+      prefixWeight: weightsByForm.get(completions.at(-1)?.word ?? '') ?? 0,
+      likeliestForm:
+        spellings.find((spelling) => isLibraryWord(vocabulary, spelling)) ??
+        formGroups[0]?.forms[0] ??
+        word,
+      formGroups,
+    };
   });
 }
 
-function createVerseTerm(
-  word: string,
-  compounds: readonly string[],
-  isPrefix: boolean,
-  { inflections, completions, corrections }: Vocabulary,
-): VerseTerm {
-  const listInflections = (form: string): VocabularyWord[] =>
-    (inflections.get(form) ?? []).filter(
-      (entry) => entry.word === form || !(isStopWord(form) || isStopWord(entry.word)),
-    );
-  const modernWord = findModernWord(word) ?? word;
-  const isInLibrary = listInflections(modernWord).some((entry) => entry.word === modernWord);
-  const spellings = isInLibrary ? [modernWord, word] : listSpellings(word);
-  const ownForms = [...spellings.flatMap(listInflections), ...(corrections.get(word) ?? [])];
-  const completedForms = isPrefix || !isInLibrary ? (completions.get(word) ?? []) : [];
-  const primaryForms = ownForms.length > 0 ? ownForms : completedForms;
+/** Weights each group by its rarity, but never above the first group, which is the typed word. */
+function createFormGroups(
+  sources: readonly { entries: readonly VocabularyWord[]; similarity: number }[],
+): FormGroup[] {
+  const groups: FormGroup[] = [];
+  const groupedForms = new Set<string>();
 
-  const weightsByForm = new Map<string, number>();
-  const formGroups: FormGroup[] = [];
-  function addFormGroup(entries: VocabularyWord[], similarity: number): void {
-    const newEntries = new Map(
-      entries
-        .filter((entry) => !weightsByForm.has(entry.word))
-        .map((entry) => [entry.word, entry.frequency]),
-    );
-    if (newEntries.size === 0) return;
-    const frequency = [...newEntries.values()].reduce((sum, value) => sum + value, 0);
-    const weight =
-      similarity * Math.min(Math.log(1 + 1 / frequency), formGroups[0]?.weight ?? Infinity);
-    formGroups.push({ forms: [...newEntries.keys()], frequency, weight });
-    for (const form of newEntries.keys()) weightsByForm.set(form, weight);
-  }
-  addFormGroup(ownForms, 1);
-  if (isInLibrary)
-    weightsByForm.forEach((weight, form) => {
-      if (form !== modernWord) weightsByForm.set(form, weight * SIMILARITY.inflection);
+  for (const { entries, similarity } of sources) {
+    const forms: string[] = [];
+    let frequency = 0;
+    for (const entry of entries) {
+      if (groupedForms.has(entry.word)) continue;
+      groupedForms.add(entry.word);
+      forms.push(entry.word);
+      frequency += entry.frequency;
+    }
+    if (forms.length === 0) continue;
+
+    const rarity = BASE_WEIGHT + Math.log(1 + 1 / frequency);
+    groups.push({
+      forms,
+      frequency,
+      weight: similarity * Math.min(rarity, groups[0]?.weight ?? rarity),
     });
-  addFormGroup(completedForms, SIMILARITY.completion);
-  addFormGroup(compounds.flatMap(listInflections), 1);
-  addFormGroup(listSynonyms(modernWord).flatMap(listInflections), SIMILARITY.synonym);
-
-  return {
-    word,
-    weightsByForm,
-    prefixWeight:
-      completedForms.length > 0 ? SIMILARITY.completion * (formGroups[0]?.weight ?? 0) : 0,
-    likeliestForm: isInLibrary ? modernWord : (primaryForms[0]?.word ?? null),
-    formGroups,
-  };
+  }
+  return groups;
 }
 
-function listSpellings(word: string): string[] {
-  return [word, findModernWord(word) ?? word, ...listModernSpellings(word)];
-}
-
-/** Joins the word at `index` to each neighbour, as in "broken hearted" and "for ever". */
-function listCompounds(words: readonly string[], index: number): string[] {
-  return [words.slice(index - 1, index + 1), words.slice(index, index + 2)]
-    .filter((pair) => pair.length === 2)
-    .map((pair) => pair.join(''));
+function getFormWeights(
+  groups: readonly FormGroup[],
+  exactForm: string | null,
+): Map<string, number> {
+  const weightsByForm = new Map<string, number>();
+  for (const { forms, weight } of groups) {
+    for (const form of forms) {
+      weightsByForm.set(form, form === exactForm ? weight : weight * SIMILARITY.inflection);
+    }
+  }
+  return weightsByForm;
 }

@@ -8,13 +8,13 @@ const APOSTROPHES = "'’‘ʼ";
 const WORD_CHARACTER = '[\\p{L}\\p{N}\\p{Mn}\\p{Mc}]';
 const SPACED = `(?![${UNSPACED_CHARACTERS}])`;
 const UNICODE_WORD_PATTERN = new RegExp(
-  `${SPACED}[\\p{L}\\p{N}](?:[${APOSTROPHES}]?${SPACED}${WORD_CHARACTER})*` +
+  `(?![${APOSTROPHES}])${SPACED}[\\p{L}\\p{N}](?:['’‘]*${SPACED}${WORD_CHARACTER})*` +
     `|(?=${WORD_CHARACTER})[${UNSPACED_CHARACTERS}]`,
   'gu',
 );
 
 /** Finds the same words in English text, several times faster without a JIT. */
-const ASCII_WORD_PATTERN = /[A-Za-z0-9]+(?:['’‘][A-Za-z0-9]+)*/g;
+const ASCII_WORD_PATTERN = /[A-Za-z0-9]+(?:['’‘]+[A-Za-z0-9]+)*/g;
 const NON_ENGLISH_CHARACTER_PATTERN = /[^\n -~\u2010-\u2027]/;
 
 const APOSTROPHE_PATTERN = new RegExp(`[${APOSTROPHES}]`, 'g');
@@ -31,11 +31,12 @@ export function splitWords(text: string): string[] {
 
 /** Returns the words of `splitWords` with their offsets in `text`. */
 export function locateWords(text: string): LocatedWord[] {
+  const words = splitWords(text);
   let end = 0;
-  return (text.match(selectWordPattern(text)) ?? []).map((word) => {
-    const start = text.indexOf(word, end);
-    end = start + word.length;
-    return { word: normalizeText(word), start, end };
+  return (text.match(selectWordPattern(text)) ?? []).map((writtenWord, index) => {
+    const start = text.indexOf(writtenWord, end);
+    end = start + writtenWord.length;
+    return { word: words[index] ?? '', start, end };
   });
 }
 

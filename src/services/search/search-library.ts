@@ -5,7 +5,7 @@ import type { Collection } from '../../domain/scripture/collections';
 import { matchCollections } from '../../domain/search/collection-matching';
 import { compilePrayerQuery } from '../../domain/search/prayer-query';
 import { createPrayerHit } from '../../domain/search/search-hits';
-import type { HitPage, SearchResults } from '../../domain/search/search-results';
+import type { HitPage, SearchHit, SearchResults } from '../../domain/search/search-results';
 import { createTermMatcher } from '../../domain/search/terms';
 import { parseWordQuery, type WordQuery } from '../../domain/search/word-query';
 import type { Dependencies } from '../dependencies';
@@ -37,14 +37,22 @@ export async function searchLibrary(
     /\d/.test(queryText) &&
     (references.passages.length + references.bookCodes.length > 0 || references.problem !== null);
 
-  const [collections, prayers, scripture] = await Promise.all([
+  const hasWords = wordQuery.words.length > 0;
+
+  // One hit beyond each limit shows whether there are more.
+  const [collections, prayerHits, scriptureHits] = await Promise.all([
     searchCollections(libraryDatabase, wordQuery),
-    searchPrayers(userDatabase, wordQuery, prayerLimit),
-    isOnlyReference
-      ? { hits: [], hasMore: false }
-      : searchScripture(libraryDatabase, wordQuery, scriptureLimit),
+    hasWords ? searchPrayers(userDatabase, wordQuery, prayerLimit + 1) : [],
+    hasWords && !isOnlyReference
+      ? searchScripture(libraryDatabase, wordQuery, scriptureLimit + 1)
+      : [],
   ]);
-  return { references, collections, prayers, scripture };
+  return {
+    references,
+    collections,
+    prayers: createHitPage(prayerHits, prayerLimit),
+    scripture: createHitPage(scriptureHits, scriptureLimit),
+  };
 }
 
 async function searchCollections(
@@ -62,14 +70,13 @@ async function searchPrayers(
   userDatabase: SqlExecutor,
   query: WordQuery,
   limit: number,
-): Promise<HitPage> {
-  if (query.words.length === 0) return { hits: [], hasMore: false };
-
+): Promise<SearchHit[]> {
   const { terms, expressions } = compilePrayerQuery(query);
-  const prayers = await listMatchingPrayers(userDatabase, expressions, limit + 1);
+  const prayers = await listMatchingPrayers(userDatabase, expressions, limit);
   const matchTerms = createTermMatcher(terms);
-  return {
-    hits: prayers.slice(0, limit).map((prayer) => createPrayerHit(prayer, matchTerms)),
-    hasMore: prayers.length > limit,
-  };
+  return prayers.map((prayer) => createPrayerHit(prayer, matchTerms));
+}
+
+function createHitPage(hits: readonly SearchHit[], limit: number): HitPage {
+  return { hits: hits.slice(0, limit), hasMore: hits.length > limit };
 }

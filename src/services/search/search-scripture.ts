@@ -1,96 +1,53 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
-import {
-  findRelatedWords,
-  listSpellingCandidates,
-} from '../../database/library/search-vocabulary-repository';
-import {
-  listCandidateVerses,
-  listMatchingVerses,
-} from '../../database/library/verse-search-repository';
-import { formatConjunction, formatPhrase } from '../../domain/search/fts-expression';
+import { listCandidateVerses } from '../../database/library/verse-search-repository';
 import { createVerseHit } from '../../domain/search/search-hits';
-import type { HitPage } from '../../domain/search/search-results';
-import { findSpellingCorrections } from '../../domain/search/spelling';
-import { createTermMatcher } from '../../domain/search/terms';
-import { isStopWord } from '../../domain/search/stop-words';
+import type { SearchHit } from '../../domain/search/search-results';
+import { createLiteralTerm, createTermMatcher, type Term } from '../../domain/search/terms';
 import {
-  compileStrictExpressions,
-  compileWeightedExpressions,
+  compileAllTermsQuery,
+  compileMostTermsQuery,
+  compilePhraseQuery,
+  compileQuotedQuery,
 } from '../../domain/search/verse-query';
-import { rankVerses } from '../../domain/search/verse-ranking';
-import {
-  createVerseTerms,
-  isRecognizedWord,
-  listLookupWords,
-  type Vocabulary,
-} from '../../domain/search/verse-terms';
+import { rankVerses, type IndexedVerse } from '../../domain/search/verse-ranking';
 import type { WordQuery } from '../../domain/search/word-query';
+import { loadVerseTerms } from './load-verse-terms';
 
+/** Returns the verses with the exact phrase, most prominent first, and then the most similar ones. */
 export async function searchScripture(
-  executor: SqlExecutor,
+  libraryDatabase: SqlExecutor,
   query: WordQuery,
   limit: number,
-): Promise<HitPage> {
-  if (query.words.length === 0) return { hits: [], hasMore: false };
-
-  const terms = createVerseTerms(
-    query.words,
-    query.endsWithPrefix,
-    await loadVocabulary(executor, query.words),
+): Promise<SearchHit[]> {
+  const exactVerses = await listCandidateVerses(
+    libraryDatabase,
+    compilePhraseQuery(query.words),
+    limit,
   );
-  const verses = await listMatchingVerses(executor, formatPhrase(query.words), limit + 1);
-  if (verses.length <= limit) {
-    const candidates =
-      query.requiredPhrases.length > 0
-        ? await listMatchingVerses(
-            executor,
-            formatConjunction(query.requiredPhrases.map((words) => formatPhrase(words))),
-            limit + 1,
-          )
-        : await listCandidateVerses(
-            executor,
-            compileStrictExpressions(terms),
-            compileWeightedExpressions(terms),
-            limit + 1,
-          );
-    const exactKeys = new Set(verses.map((verse) => verse.verseKey));
-    verses.push(...rankVerses(candidates, terms).filter((verse) => !exactKeys.has(verse.verseKey)));
+  const exactHits = createHits(exactVerses, query.words.map(createLiteralTerm));
+  if (exactHits.length === limit) return exactHits;
+
+  const terms = await loadVerseTerms(libraryDatabase, query);
+  let candidates: IndexedVerse[] = [];
+  if (query.requiredPhrases.length > 0) {
+    const quotedQuery = compileQuotedQuery(terms, query.requiredPhrases);
+    candidates = await listCandidateVerses(libraryDatabase, quotedQuery, limit);
   }
-  const matchTerms = createTermMatcher(terms);
-  return {
-    hits: verses.slice(0, limit).map((verse) => createVerseHit(verse, matchTerms)),
-    hasMore: verses.length > limit,
-  };
+  // A quotation that no verse contains is searched as remembered wording.
+  if (candidates.length === 0) {
+    // An exact match shows that the wording is this translation's, so no word needs to be dropped.
+    const compileQuery = exactHits.length > 0 ? compileAllTermsQuery : compileMostTermsQuery;
+    candidates = await listCandidateVerses(libraryDatabase, compileQuery(terms), limit);
+  }
+
+  const exactKeys = new Set(exactVerses.map((verse) => verse.verseKey));
+  const similarVerses = rankVerses(candidates, terms)
+    .filter((verse) => !exactKeys.has(verse.verseKey))
+    .slice(0, limit - exactHits.length);
+  return [...exactHits, ...createHits(similarVerses, terms)];
 }
 
-async function loadVocabulary(
-  executor: SqlExecutor,
-  words: readonly string[],
-): Promise<Vocabulary> {
-  const related = await findRelatedWords(
-    executor,
-    listLookupWords(words),
-    [...new Set(words)].filter((word) => !isStopWord(word)),
-  );
-  const unknownWords = words.filter(
-    (word) =>
-      !isRecognizedWord(word, related.inflections) &&
-      !(word === words.at(-1) && related.completions.has(word)),
-  );
-  if (unknownWords.length === 0) return { ...related, corrections: new Map() };
-
-  const candidates = await listSpellingCandidates(executor, unknownWords);
-  const corrections = unknownWords.map((word, index) =>
-    findSpellingCorrections(word, candidates[index] ?? []).slice(0, 4),
-  );
-  const { inflections } = await findRelatedWords(executor, [...new Set(corrections.flat())], []);
-  return {
-    ...related,
-    corrections: new Map(
-      unknownWords.map((word, index) => [
-        word,
-        (corrections[index] ?? []).flatMap((form) => inflections.get(form) ?? []),
-      ]),
-    ),
-  };
+function createHits(verses: readonly IndexedVerse[], terms: readonly Term[]): SearchHit[] {
+  const matchTerms = createTermMatcher(terms);
+  return verses.map((verse) => createVerseHit(verse, matchTerms));
 }
