@@ -1,9 +1,9 @@
 import type { TextRange } from './search-results';
 import { isStopWord } from './stop-words';
 import type { TermMatcher } from './terms';
-import { locateWords, type LocatedWord } from './words';
+import { locateWords, splitWords } from './words';
 
-export interface MarkedWord extends LocatedWord {
+export interface MarkedWord extends TextRange {
   termIndex: number;
   wordIndex: number;
 }
@@ -13,19 +13,22 @@ export interface MarkedWord extends LocatedWord {
  * in the query, unless nothing else matches.
  */
 export function findMarkedWords(text: string, matchTerms: TermMatcher): MarkedWord[] {
-  const words = locateWords(text);
-  const matches = matchTerms(words.map(({ word }) => word));
-  const matchKeys = new Set(matches.map(({ termIndex, wordIndex }) => `${termIndex}:${wordIndex}`));
+  const words = splitWords(text);
+  const ranges = locateWords(text);
 
-  const matchedWords = matches.flatMap(({ termIndex, wordIndex }) => {
-    const word = words[wordIndex];
-    return word ? [{ termIndex, wordIndex, ...word }] : [];
-  });
+  const termIndexesByWord: number[][] = [];
+  const matchedWords: MarkedWord[] = [];
+  for (const { termIndex, wordIndex } of matchTerms(words)) {
+    const { start, end } = ranges[wordIndex] ?? { start: 0, end: 0 };
+    matchedWords.push({ termIndex, wordIndex, start, end });
+    (termIndexesByWord[wordIndex] ??= []).push(termIndex);
+  }
+
   const significantWords = matchedWords.filter(
-    ({ word, termIndex, wordIndex }) =>
-      !isStopWord(word) ||
-      matchKeys.has(`${termIndex - 1}:${wordIndex - 1}`) ||
-      matchKeys.has(`${termIndex + 1}:${wordIndex + 1}`),
+    ({ termIndex, wordIndex }) =>
+      !isStopWord(words[wordIndex] ?? '') ||
+      termIndexesByWord[wordIndex - 1]?.includes(termIndex - 1) ||
+      termIndexesByWord[wordIndex + 1]?.includes(termIndex + 1),
   );
   return significantWords.length > 0 ? significantWords : matchedWords;
 }

@@ -34,7 +34,9 @@ const SEPARATOR_REWRITES: readonly Rewrite[] = [
   [/(\d)(?: ff| ?- ?end)\b/g, `$1-${MAX_VERSE_NUMBER}`], // 3:16ff
   [/(\d)[ ,]*(?:and\b|[&+])/g, '$1,'], // 16, and 17
   [/(\d)[ .,;]*:[ .:]*|(\d)[ .;]+(?=\d)/g, '$1$2:'], // 3.16, 3 16
-  [/[ .;]/g, ''],
+  [/[ .]+of\b[ .]*(the)? ?/, 'of$1'], // acts of the apostles
+  [/\bsong /, 'song'], // song sol
+  [/([a-z] )[ .]*(?=[a-z])|[ .;]/g, '$1'], // a space stays between words, which no book name has
   [/([,-])[:,-]+/g, '$1'], // v16-v18
   [/^[:,-]+|[:,-]+$/g, ''], // john 3:
 ];

@@ -28,7 +28,7 @@ export function findSpellingCorrections(
   }
 
   const corrections = candidates
-    .filter((candidate) => distance(word, candidate) <= maxCost + 1)
+    .filter((candidate) => distance(word, candidate) <= maxCost + ANAGRAM_DISCOUNT)
     .map((candidate) => ({ candidate, cost: getEditCost(candidate) }))
     .filter(({ cost }) => cost <= maxCost)
     .sort((first, second) => first.cost - second.cost);

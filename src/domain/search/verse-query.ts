@@ -14,7 +14,7 @@ const WORD_PAIR_WEIGHT = 2;
 /** FTS5 merges the matches of every word with a prefix, which is slow for a shorter one. */
 const MIN_PREFIX_LENGTH = 3;
 
-export interface WeightedExpression {
+interface WeightedExpression {
   expression: string;
   weight: number;
   /** Only the verses up to this rank of prominence are searched. */
@@ -22,65 +22,63 @@ export interface WeightedExpression {
 }
 
 /** FTS5 expressions that select the verses worth scoring. */
-export interface CandidateQuery {
-  /** Each selects its most prominent matches. */
-  strictExpressions: string[];
-  /** Each list selects the verses whose matching expressions have the highest total weight. */
-  weightedExpressionLists: WeightedExpression[][];
-}
+export type VerseQuery =
+  /** Selects the most prominent matches of each expression. */
+  | { kind: 'strict'; expressions: string[] }
+  /** Selects the verses whose matching expressions have the highest total weight. */
+  | { kind: 'weighted'; expressions: WeightedExpression[] };
 
-export function compilePhraseQuery(words: readonly string[]): CandidateQuery {
-  return { strictExpressions: [formatPhrase(words)], weightedExpressionLists: [] };
+export function compilePhraseQuery(words: readonly string[]): VerseQuery {
+  return createStrictQuery([formatPhrase(words)]);
 }
 
 /** Selects the verses that contain `requiredPhrases`, including those that have all of `terms`. */
 export function compileQuotedQuery(
   terms: readonly VerseTerm[],
   requiredPhrases: readonly string[][],
-): CandidateQuery {
+): VerseQuery {
   const phrases = requiredPhrases.map((words) => formatPhrase(words));
   const significantTerms = terms.filter(isSignificant).map(formatAnyForm);
-  return {
-    strictExpressions: [
-      formatConjunction([...phrases, ...significantTerms]),
-      formatConjunction(phrases),
-    ],
-    weightedExpressionLists: [],
-  };
+  return createStrictQuery([
+    formatConjunction([...phrases, ...significantTerms]),
+    formatConjunction(phrases),
+  ]);
 }
 
 /** Selects the verses that contain the corrected phrase or every significant term. */
-export function compileAllTermsQuery(terms: readonly VerseTerm[]): CandidateQuery {
+export function compileAllTermsQuery(terms: readonly VerseTerm[]): VerseQuery {
   const significantTerms = terms.filter(isSignificant);
-  const expressions = new Set([
+  return createStrictQuery([
     formatLikeliestPhrase(terms),
-    formatConjunction(
-      significantTerms.map((term) => formatAnyWord(term.formGroups[0]?.forms ?? [])),
-    ),
+    formatConjunction(significantTerms.map(formatAnyOwnForm)),
     formatConjunction(significantTerms.map(formatAnyForm)),
   ]);
-  expressions.delete('');
-  return { strictExpressions: [...expressions], weightedExpressionLists: [] };
 }
 
-/**
- * Also selects the verses with the most terms: of the prominent verses, counting every term, and
- * of the whole library, where stop words have too many matches to count.
- */
-export function compileMostTermsQuery(terms: readonly VerseTerm[]): CandidateQuery {
-  const significantTerms = terms.filter(isSignificant);
-  const rarestTerms = [...significantTerms]
+/** Selects the prominent verses that have the most terms, stop words included. */
+export function compileProminentVersesQuery(terms: readonly VerseTerm[]): VerseQuery {
+  return createWeightedQuery(weighTerms(terms, () => PROMINENT_VERSE_COUNT));
+}
+
+/** Selects the verses that have the most terms, except stop words, which match too many to count. */
+export function compileWholeLibraryQuery(terms: readonly VerseTerm[]): VerseQuery {
+  const rarestTerms = terms
+    .filter(isSignificant)
     .sort((first, second) => getOwnFrequency(first) - getOwnFrequency(second))
     .slice(0, MAX_SIGNIFICANT_TERM_COUNT);
-  const prominentExpressions = weighTerms(terms, () => PROMINENT_VERSE_COUNT);
-  const libraryExpressions = [
+  return createWeightedQuery([
     ...weighTerms(rarestTerms, (frequency) => Math.ceil(MAX_MATCHES_PER_WORD / frequency)),
-    ...(significantTerms.length < MIN_SIGNIFICANT_TERM_COUNT ? weighWordPairs(terms) : []),
-  ];
-  return {
-    strictExpressions: compileAllTermsQuery(terms).strictExpressions,
-    weightedExpressionLists: [prominentExpressions, libraryExpressions].map(removeDuplicates),
-  };
+    ...(rarestTerms.length < MIN_SIGNIFICANT_TERM_COUNT ? weighWordPairs(terms) : []),
+  ]);
+}
+
+function createStrictQuery(expressions: readonly string[]): VerseQuery {
+  return { kind: 'strict', expressions: [...new Set(expressions)].filter((text) => text !== '') };
+}
+
+function createWeightedQuery(expressions: readonly WeightedExpression[]): VerseQuery {
+  const entriesByExpression = new Map(expressions.map((entry) => [entry.expression, entry]));
+  return { kind: 'weighted', expressions: [...entriesByExpression.values()] };
 }
 
 function isSignificant(term: VerseTerm): boolean {
@@ -89,6 +87,10 @@ function isSignificant(term: VerseTerm): boolean {
 
 function getOwnFrequency(term: VerseTerm): number {
   return term.formGroups[0]?.frequency ?? 0;
+}
+
+function formatAnyOwnForm(term: VerseTerm): string {
+  return formatAnyWord(term.formGroups[0]?.forms ?? []);
 }
 
 function formatAnyForm(term: VerseTerm): string {
@@ -113,12 +115,12 @@ function weighTerms(
   terms: readonly VerseTerm[],
   getMaxRank: (frequency: number) => number,
 ): WeightedExpression[] {
-  return terms.flatMap(({ formGroups }) =>
-    formGroups.map(({ forms, frequency, weight }, groupIndex) => {
+  return terms.flatMap((term) =>
+    term.formGroups.map(({ forms, frequency, weight }, groupIndex) => {
       const anyForm = formatAnyWord(forms);
       // A verse with both a word and its synonym earns one weight.
-      const anyOwnForm = formatAnyWord(formGroups[0]?.forms ?? []);
-      const expression = groupIndex === 0 ? anyForm : `(${anyForm}) NOT (${anyOwnForm})`;
+      const expression =
+        groupIndex === 0 ? anyForm : `(${anyForm}) NOT (${formatAnyOwnForm(term)})`;
       return { expression, weight, maxRank: getMaxRank(frequency) };
     }),
   );
@@ -131,8 +133,4 @@ function weighWordPairs(terms: readonly VerseTerm[]): WeightedExpression[] {
     weight: WORD_PAIR_WEIGHT,
     maxRank: Number.MAX_SAFE_INTEGER,
   }));
-}
-
-function removeDuplicates(expressions: readonly WeightedExpression[]): WeightedExpression[] {
-  return [...new Map(expressions.map((entry) => [entry.expression, entry])).values()];
 }

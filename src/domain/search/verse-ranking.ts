@@ -16,31 +16,42 @@ export interface IndexedVerse {
   prominence: number;
 }
 
-/** Orders `verses` by their similarity to `terms`, and removes the unrelated ones. */
-export function rankVerses(
+export interface ScoredVerse {
+  verse: IndexedVerse;
+  /** About 1.6 for an obscure verse with the exact phrase, and 2 for a well-known one. */
+  score: number;
+}
+
+/** Scores the similarity of each of `verses` to `terms`. */
+export function scoreVerses(
   verses: readonly IndexedVerse[],
   terms: readonly Term[],
-): IndexedVerse[] {
+): ScoredVerse[] {
   const matchTerms = createTermMatcher(terms);
   const totalWeight = sumValues(terms.map((term) => Math.max(0, ...term.weightsByForm.values())));
-  const termPairCount = Math.max(terms.length - 1, 1);
 
   function scoreVerse({ text, prominence }: IndexedVerse): number {
     const words = splitWords(text);
     const matches = matchTerms(words);
+    const wordOrder = terms.length > 1 ? scoreWordOrder(matches) / (terms.length - 1) : 1;
     return (
       sumTermWeights(matches) / totalWeight +
-      (WORD_ORDER_WEIGHT * scoreWordOrder(matches)) / termPairCount +
+      WORD_ORDER_WEIGHT * wordOrder +
       PROMINENCE_WEIGHT * prominence -
       PENALTY_PER_WORD * words.length
     );
   }
 
-  const scoredVerses = verses
-    .map((verse) => ({ verse, score: scoreVerse(verse) }))
-    .sort((first, second) => second.score - first.score);
-  const minScore = (scoredVerses[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
-  return scoredVerses.filter(({ score }) => score >= minScore).map(({ verse }) => verse);
+  return verses.map((verse) => ({ verse, score: scoreVerse(verse) }));
+}
+
+/** Returns the verses best first, without the unrelated ones. */
+export function rankVerses(scoredVerses: readonly ScoredVerse[]): IndexedVerse[] {
+  const minScore = MIN_RELATIVE_SCORE * Math.max(...scoredVerses.map(({ score }) => score));
+  return scoredVerses
+    .filter(({ score }) => score >= minScore)
+    .sort((first, second) => second.score - first.score)
+    .map(({ verse }) => verse);
 }
 
 /** Counts each term once, at the weight of its best match. */

@@ -20,23 +20,18 @@ const NON_ENGLISH_CHARACTER_PATTERN = /[^\n -~\u2010-\u2027]/;
 const APOSTROPHE_PATTERN = new RegExp(`[${APOSTROPHES}]`, 'g');
 const ACCENTED_LETTER_PATTERN = /[\u00C0-\u024F\u1E00-\u1EFFЁё]/g;
 
-export interface LocatedWord extends TextRange {
-  word: string;
-}
-
 /** Returns the words of `text` in lowercase, without apostrophes and Latin accents. */
 export function splitWords(text: string): string[] {
   return normalizeText(text).match(selectWordPattern(text)) ?? [];
 }
 
-/** Returns the words of `splitWords` with their offsets in `text`. */
-export function locateWords(text: string): LocatedWord[] {
-  const words = splitWords(text);
+/** Returns the range in `text` of each word of `splitWords`, at the same index. */
+export function locateWords(text: string): TextRange[] {
   let end = 0;
-  return (text.match(selectWordPattern(text)) ?? []).map((writtenWord, index) => {
-    const start = text.indexOf(writtenWord, end);
-    end = start + writtenWord.length;
-    return { word: words[index] ?? '', start, end };
+  return (text.match(selectWordPattern(text)) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return { start, end };
   });
 }
 
