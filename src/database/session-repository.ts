@@ -57,10 +57,10 @@ export function insertSessions(executor: SqlExecutor, sessions: readonly Session
   return insertRows(executor, 'sessions', sessions.map(encodeSession));
 }
 
-/** Returns the open sessions in the order in which they were opened. */
+/** Returns the open sessions, newest first. */
 export async function listOpenSessions(executor: SqlExecutor): Promise<Session[]> {
   const rows = await executor.execute<SessionRow>(
-    "SELECT * FROM sessions WHERE state = 'open' ORDER BY julianday(opened_at), rowid",
+    "SELECT * FROM sessions WHERE state = 'open' ORDER BY rowid DESC",
   );
   return rows.map(decodeSession);
 }

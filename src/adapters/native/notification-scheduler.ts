@@ -26,7 +26,7 @@ async function registerNotificationTypes(): Promise<void> {
   await notifee.setNotificationCategories([IOS_PROMPT_CATEGORY]);
 }
 
-export function createNativeNotificationScheduler(): NotificationScheduler {
+export function createNotificationScheduler(): NotificationScheduler {
   let hasRegisteredTypes = false;
 
   return {

@@ -3,6 +3,9 @@ import { DateTime, type Zone } from 'luxon';
 import { formatLocalDate } from '../timestamps';
 import type { Schedule } from './schedule';
 
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
 type Recurrence = Pick<Schedule, 'id' | 'hour' | 'minute' | 'weekdays'>;
 
 /** One schedule at one local date and time. */
@@ -32,17 +35,29 @@ export function formatOccurrenceKey(
 
 /** A time in a daylight-saving gap moves forward, and a repeated time takes its first instant. */
 function resolveLocalTime(date: DateTime, { hour, minute }: Recurrence, zone: Zone): DateTime {
+  const wallClockMillis = date.toMillis() + (hour * 60 + minute) * MINUTE_MS;
+  const previousOffset = zone.offset(wallClockMillis - DAY_MS);
+  const time = DateTime.fromMillis(wallClockMillis - previousOffset * MINUTE_MS, { zone });
+  // The previous day's offset holds on an ordinary day and at the first instant of a repeated time.
+  // Luxon's own resolution needs more Intl calls, and picks either instant depending on the season.
+  if (time.offset === previousOffset) return time;
+
   const { year, month, day } = date;
-  const time = DateTime.fromObject({ year, month, day, hour, minute }, { zone });
-  return DateTime.min(time, ...time.getPossibleOffsets());
+  return DateTime.fromObject({ year, month, day, hour, minute }, { zone });
 }
 
-/**
- * Returns the day before `start`, because a gap at midnight moves an occurrence into the next day.
- * Calendar dates are held in UTC, where every day has 24 hours.
- */
+/** Calendar dates are held in UTC, where every day has 24 hours. */
+function getCalendarDate({ year, month, day }: DateTime): DateTime {
+  return DateTime.utc(year, month, day);
+}
+
+function addDays(date: DateTime, dayCount: number): DateTime {
+  return DateTime.fromMillis(date.toMillis() + dayCount * DAY_MS, { zone: date.zone });
+}
+
+/** Returns the day before `start`: a gap at midnight moves an occurrence into the next day. */
 function getFirstCandidateDate(start: DateTime): DateTime {
-  return DateTime.utc(start.year, start.month, start.day).minus({ days: 1 });
+  return addDays(getCalendarDate(start), -1);
 }
 
 function listOccurrencesOnDate<Source extends Recurrence>(
@@ -73,11 +88,10 @@ export function listMergedOccurrences<Source extends Recurrence>(
   { start, end }: TimeRange,
   includesKey: KeyFilter = () => true,
 ): Occurrence<Source>[] {
-  const localEnd = end.setZone(start.zone);
-  const lastDate = DateTime.utc(localEnd.year, localEnd.month, localEnd.day);
+  const lastDate = getCalendarDate(end.setZone(start.zone));
 
   const occurrences: Occurrence<Source>[] = [];
-  for (let date = getFirstCandidateDate(start); date <= lastDate; date = date.plus({ days: 1 })) {
+  for (let date = getFirstCandidateDate(start); date <= lastDate; date = addDays(date, 1)) {
     occurrences.push(...listOccurrencesOnDate(schedules, date, start, includesKey));
   }
   return occurrences.filter(({ scheduledFor }) => scheduledFor < end).sort(compareOccurrences);
@@ -102,7 +116,7 @@ export function listNextOccurrences(
   let date = getFirstCandidateDate(start);
   while (occurrences.length < candidateCount) {
     occurrences.push(...listOccurrencesOnDate(schedules, date, start, includesKey));
-    date = date.plus({ days: 1 });
+    date = addDays(date, 1);
   }
   return occurrences.sort(compareOccurrences).slice(0, count);
 }

@@ -15,8 +15,8 @@ import type { SchedulingDependencies } from './scheduling-dependencies';
 import { refreshSchedulingState } from './scheduling-state';
 
 /**
- * Returns the session that the Prompt must show: an open one that is not snoozed, else a new one
- * for the due occurrence, else null.
+ * Returns the session that the Prompt must show: the newest open one that is not snoozed, else a
+ * new one for the due occurrence, else null.
  */
 export function openDueSession({
   userDatabase,

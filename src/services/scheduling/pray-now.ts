@@ -14,6 +14,7 @@ import type { TextRef } from '../../domain/text/text-ref';
 import { findPrayerText } from '../texts';
 import { getPromptOverview } from './next-prompt';
 import type { SchedulingDependencies } from './scheduling-dependencies';
+import { expireOpenSessions } from './scheduling-state';
 
 type SessionRotation = Pick<Session, 'rotationKind' | 'scheduleId'>;
 
@@ -32,12 +33,11 @@ function openUnscheduledSession(
   text: SessionText,
   rotation?: SessionRotation,
 ): Promise<Session> {
-  const session = {
-    ...createUnscheduledSession(createId(), text, clock.getCurrentTime()),
-    ...rotation,
-  };
+  const currentTime = clock.getCurrentTime();
+  const session = { ...createUnscheduledSession(createId(), text, currentTime), ...rotation };
 
   return userDatabase.runTransaction(async (transaction) => {
+    await expireOpenSessions(transaction, currentTime);
     const openSessions = await listOpenSessions(transaction);
     const previousSession = openSessions.find(({ occurrenceKey }) => occurrenceKey === null);
     if (previousSession && isSameRequest(previousSession, session)) return previousSession;

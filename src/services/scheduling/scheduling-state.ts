@@ -35,7 +35,10 @@ async function refreshNotificationState(
   return { pause: null, snooze };
 }
 
-async function expireOpenSessions(transaction: SqlExecutor, currentTime: DateTime): Promise<void> {
+export async function expireOpenSessions(
+  transaction: SqlExecutor,
+  currentTime: DateTime,
+): Promise<void> {
   for (const session of await listOpenSessions(transaction)) {
     if (isSessionExpired(session, currentTime)) await markSessionMissed(transaction, session.id);
   }
