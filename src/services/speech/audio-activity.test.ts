@@ -15,7 +15,7 @@ beforeEach(() => {
 
 const openMicrophone = () =>
   startListening(dependencies, SPEECH_TEXT, { onStart() {}, onResult() {} });
-const playText = () => startPlayback(dependencies, SPEECH_TEXT, {});
+const playText = () => startPlayback(dependencies, SPEECH_TEXT, jest.fn());
 
 async function getAudioState() {
   await jest.advanceTimersByTimeAsync(10);

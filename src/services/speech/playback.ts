@@ -1,5 +1,5 @@
 import type { UtteranceOutcome } from '../../adapters/speech-synthesizer';
-import type { IndexRange } from '../../domain/recitation/words';
+import { splitWords, type IndexRange } from '../../domain/recitation/words';
 import { splitSentences } from '../../domain/speech/sentences';
 import type { SpeechText } from '../../domain/speech/speech-text';
 import { convertToSpokenForm } from '../../domain/speech/spoken-form';
@@ -7,19 +7,24 @@ import type { Dependencies } from '../dependencies';
 import { startAudioActivity, type AudioActivity } from './audio-activity';
 import { getSpeechSettings } from './speech-settings';
 
-/** Each range is in the whole text. */
-interface PlaybackCallbacks {
-  onSentence?(range: IndexRange): void;
-  /** Some Android engines report no words. */
-  onWord?(range: IndexRange): void;
-}
+/** Some Android engines report no words. After this long without one, the sentence is reported. */
+const FIRST_WORD_TIMEOUT_MS = 600;
+
+/** Receives the word or sentence being spoken, as a range of the whole text. */
+type RangeListener = (range: IndexRange) => void;
 
 export type PlaybackOutcome = UtteranceOutcome | 'noOfflineVoice';
+
+/** Extends `range` over the punctuation of its words, which an engine leaves out. */
+function expandToWords(text: string, range: IndexRange): IndexRange {
+  const words = splitWords(text).filter(({ start, end }) => start < range.end && end > range.start);
+  return { start: words[0]?.start ?? range.start, end: words.at(-1)?.end ?? range.end };
+}
 
 async function speakSentences(
   dependencies: Dependencies,
   speechText: SpeechText,
-  { onSentence, onWord }: PlaybackCallbacks,
+  onRange: RangeListener,
   signal: AbortSignal,
 ): Promise<PlaybackOutcome> {
   const { speechSynthesizer } = dependencies;
@@ -27,16 +32,23 @@ async function speakSentences(
   const voice = await speechSynthesizer.findOfflineVoice(locale);
   if (!voice) return 'noOfflineVoice';
 
+  let hasReportedWord = false;
   for (const { start, end } of splitSentences(speechText.text)) {
     if (signal.aborted) return 'stopped';
-    onSentence?.({ start, end });
+    const sentence = speechText.text.slice(start, end);
+    const timeoutId = setTimeout(() => {
+      if (!hasReportedWord) onRange({ start, end });
+    }, FIRST_WORD_TIMEOUT_MS);
 
-    const outcome = await speechSynthesizer.speak({
-      text: convertToSpokenForm(speechText.text.slice(start, end)),
-      voice,
-      rate,
-      onWord: (word) => onWord?.({ start: start + word.start, end: start + word.end }),
-    });
+    const onWord = (range: IndexRange): void => {
+      hasReportedWord = true;
+      const word = expandToWords(sentence, range);
+      onRange({ start: start + word.start, end: start + word.end });
+    };
+
+    const outcome = await speechSynthesizer
+      .speak({ text: convertToSpokenForm(sentence), voice, rate, onWord })
+      .finally(() => clearTimeout(timeoutId));
     if (outcome !== 'finished') return outcome;
   }
   return 'finished';
@@ -46,7 +58,7 @@ async function speakSentences(
 export function startPlayback(
   dependencies: Dependencies,
   speechText: SpeechText,
-  callbacks: PlaybackCallbacks,
+  onRange: RangeListener,
 ): AudioActivity<PlaybackOutcome> {
   const stopSynthesizer = (): void => dependencies.speechSynthesizer.stop();
 
@@ -54,7 +66,7 @@ export function startPlayback(
     async run(signal) {
       signal.addEventListener('abort', stopSynthesizer);
       try {
-        return await speakSentences(dependencies, speechText, callbacks, signal);
+        return await speakSentences(dependencies, speechText, onRange, signal);
       } finally {
         signal.removeEventListener('abort', stopSynthesizer);
       }
