@@ -112,15 +112,20 @@ export async function deleteMissedSession(
   ]);
 }
 
-/** Returns those of `occurrenceKeys` that have a session. */
-export async function listStoredOccurrenceKeys(
+/**
+ * Inserts the sessions whose occurrence has no stored session, and returns them. A restored session
+ * can escape `readSessionSummaries`, because its `localDate` need not be the date in its key.
+ */
+export async function insertOccurrenceSessions(
   executor: SqlExecutor,
-  occurrenceKeys: readonly string[],
-): Promise<string[]> {
-  const rows = await executor.execute<{ key: string }>(
-    `SELECT occurrence_key AS key FROM sessions
-     WHERE occurrence_key IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(occurrenceKeys)],
+  sessions: readonly Session[],
+): Promise<Session[]> {
+  const rows = await executor.execute<Pick<SessionRow, 'occurrence_key'>>(
+    'SELECT occurrence_key FROM sessions WHERE occurrence_key IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(sessions.map((session) => session.occurrenceKey))],
   );
-  return rows.map((row) => row.key);
+  const storedKeys = new Set(rows.map((row) => row.occurrence_key));
+  const newSessions = sessions.filter((session) => !storedKeys.has(session.occurrenceKey));
+  await insertSessions(executor, newSessions);
+  return newSessions;
 }

@@ -1,6 +1,6 @@
 import {
   deleteMissedSession,
-  insertSessions,
+  insertOccurrenceSessions,
   listOpenSessions,
 } from '../../database/session-repository';
 import { findDueOccurrence, isOccurrenceSnoozed } from '../../domain/scheduling/past-occurrences';
@@ -47,7 +47,7 @@ export function openDueSession({
 
     // A clock that was ahead may have recorded this occurrence as missed.
     await deleteMissedSession(transaction, occurrence.key);
-    await insertSessions(transaction, [session]);
-    return session;
+    const [insertedSession] = await insertOccurrenceSessions(transaction, [session]);
+    return insertedSession ?? null;
   });
 }

@@ -59,10 +59,11 @@ test('an edit first records the misses of the previous time', async () => {
   expect(await describeSessions(dependencies)).toEqual(['2027-01-08 07:00 missed']);
 });
 
-test('an occurrence is not missed when its session has an unrelated localDate', async () => {
+test('an occurrence gets no second session when its first has an unrelated localDate', async () => {
   await completeSessionAt(dependencies, '2027-01-08T07:00');
   await dependencies.userDatabase.execute("UPDATE sessions SET local_date = '2020-01-01'");
 
+  await openDueSession(dependencies);
   await foregroundAppAt('2027-01-08T20:00');
 
   expect(await describeSessions(dependencies)).toEqual(['2020-01-01 07:00 completed']);

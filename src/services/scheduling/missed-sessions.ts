@@ -1,4 +1,4 @@
-import { insertSessions, listStoredOccurrenceKeys } from '../../database/session-repository';
+import { insertOccurrenceSessions } from '../../database/session-repository';
 import {
   listMissedOccurrences,
   MISSED_LOOKBACK_DAYS,
@@ -16,16 +16,9 @@ export function recordMissedSessions({
   return userDatabase.runTransaction(async (transaction) => {
     const currentTime = clock.getCurrentTime();
     const state = await refreshSchedulingState(transaction, currentTime, MISSED_LOOKBACK_DAYS);
-    const occurrences = listMissedOccurrences(state);
-
-    // A restored session can hold one of these keys under a localDate outside the lookback.
-    const storedKeys = await listStoredOccurrenceKeys(
-      transaction,
-      occurrences.map(({ key }) => key),
+    const sessions = listMissedOccurrences(state).map((occurrence) =>
+      createMissedSession(createId(), occurrence, currentTime),
     );
-    const sessions = occurrences
-      .filter(({ key }) => !storedKeys.includes(key))
-      .map((occurrence) => createMissedSession(createId(), occurrence, currentTime));
-    await insertSessions(transaction, sessions);
+    await insertOccurrenceSessions(transaction, sessions);
   });
 }

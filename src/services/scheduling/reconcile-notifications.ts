@@ -1,6 +1,5 @@
 import type { NotificationScheduler } from '../../adapters/notification-scheduler';
 import { diffNotifications } from '../../domain/scheduling/notification-changes';
-import type { NotificationTrigger } from '../../domain/scheduling/notification-trigger';
 import { createTaskQueue, type TaskQueue } from '../../domain/task-queue';
 import { listPlannedTriggers } from './planned-triggers';
 import type { SchedulingDependencies } from './scheduling-dependencies';
