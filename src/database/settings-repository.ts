@@ -46,3 +46,11 @@ export function writeDeviceSettings(
 ): Promise<void> {
   return writeValues(executor, 'device_settings', changes);
 }
+
+export async function hasStoredSetting(
+  executor: SqlExecutor,
+  key: keyof Settings,
+): Promise<boolean> {
+  const rows = await executor.execute('SELECT 1 FROM settings WHERE key = ?', [key]);
+  return rows.length > 0;
+}

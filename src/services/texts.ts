@@ -1,12 +1,18 @@
+import type { SqlExecutor } from '../adapters/sql-database';
 import { findCustomPrayer } from '../database/custom-prayer-repository';
 import { findPassage } from '../database/library/passage-repository';
 import { splitLines, type PrayerText } from '../domain/text/prayer-text';
 import type { TextRef } from '../domain/text/text-ref';
-import type { Dependencies } from './dependencies';
+
+/** `userDatabase` may be an open transaction. */
+export interface TextDatabases {
+  libraryDatabase: SqlExecutor;
+  userDatabase: SqlExecutor;
+}
 
 /** Returns null when the prayer was deleted or the library does not contain the passage. */
 export async function findPrayerText(
-  { libraryDatabase, userDatabase }: Dependencies,
+  { libraryDatabase, userDatabase }: TextDatabases,
   textRef: TextRef,
 ): Promise<PrayerText | null> {
   if (textRef.kind === 'library') {

@@ -16,9 +16,7 @@ import { FakeSpeechRecognizer } from './fake-speech-recognizer';
 import { FakeSpeechSynthesizer } from './fake-speech-synthesizer';
 
 /** Creates the stand-ins that Jest and the dev entry share. They import no Node or Jest API. */
-export function createFakeAdapters() {
-  const clock = new FakeClock();
-
+export function createFakeAdapters(clock = new FakeClock()) {
   return {
     appWindow: new FakeAppWindow(),
     backupStorage: new FakeBackupStorage(),

@@ -24,10 +24,10 @@ export class FakeClock implements Clock {
 
   /** Sets a wall-clock time such as `2027-01-08T07:00`, by default in the current zone. */
   setLocalTime(localTime: string, zone?: string): void {
-    this.setTime(DateTime.fromISO(localTime, { zone: zone ?? this.currentTime.zone }));
+    this.setTime(DateTime.fromISO(localTime, { zone: zone ?? this.getCurrentTime().zone }));
   }
 
   advanceTime(duration: DurationLike): void {
-    this.setTime(this.currentTime.plus(duration));
+    this.setTime(this.getCurrentTime().plus(duration));
   }
 }

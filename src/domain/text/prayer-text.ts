@@ -18,6 +18,7 @@ export interface PrayerText {
 }
 
 const DEFAULT_SCRIPTURE_LOCALE = 'en-US';
+const PREVIEW_WORD_COUNT = 80;
 
 export function joinLines(lines: readonly TextLine[]): string {
   return lines.map((line) => line.text).join('\n');
@@ -31,4 +32,9 @@ export function splitLines(body: string): TextLine[] {
 export function resolveSpeechLocale(textLocale: string | null, settingsLocale: string): string {
   if (textLocale !== null) return textLocale;
   return /^en(-|$)/.test(settingsLocale) ? settingsLocale : DEFAULT_SCRIPTURE_LOCALE;
+}
+
+/** Returns the opening of `lines` as one line, long enough to fill any preview that clips it. */
+export function formatTextPreview(lines: readonly TextLine[]): string {
+  return joinLines(lines).split(/\s+/, PREVIEW_WORD_COUNT).join(' ');
 }

@@ -1,0 +1,9 @@
+import { Share } from 'react-native';
+
+import type { TextSharing } from '../text-sharing';
+
+export const textSharing: TextSharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

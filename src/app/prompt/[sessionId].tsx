@@ -1,0 +1,1 @@
+export { PromptRoute as default } from '../../features/shell/prompt-route';

@@ -1,0 +1,1 @@
+export { ReminderCheckScreen as default } from '../features/reminders/reminder-check-screen';

@@ -1,0 +1,101 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ScheduleInput } from '../../domain/scheduling/schedule';
+import { Button } from '../../ui/button';
+import { ErrorMessage } from '../../ui/error-message';
+import { FormContent, Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useColors } from '../../ui/theme';
+import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
+import { closeScreen } from '../shared/navigation';
+import { UnsavedChangesGuard } from '../shared/unsaved-changes-guard';
+import { DeleteScheduleButton } from './delete-schedule-button';
+import { ReminderFields } from './reminder-fields';
+import { ScheduleEditorHeader } from './schedule-loading-screen';
+import { ScheduleTextField } from './schedule-text-field';
+import { TimeField } from './time-field';
+import { useScheduleForm, type ScheduleFormState } from './use-schedule-form';
+import { WeekdayField } from './weekday-field';
+
+interface ScheduleFormProps {
+  /** Null for a new schedule. */
+  scheduleId: string | null;
+  initialValues: ScheduleInput;
+}
+
+export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): ReactElement {
+  const form = useScheduleForm(scheduleId, initialValues);
+  const { values, errorMessages, updateValues } = form;
+  const [isDeleted, setIsDeleted] = useState(false);
+  const isFinished = form.isSaved || isDeleted;
+
+  // Closing in an effect lets the guard see that nothing is unsaved first.
+  useEffect(() => {
+    if (isFinished) closeScreen();
+  }, [isFinished]);
+
+  return (
+    <Screen>
+      <ScheduleEditorHeader />
+      <FormContent>
+        <TimeField time={values} errorMessage={errorMessages.time} onChange={updateValues} />
+        <WeekdayField
+          weekdays={values.weekdays}
+          errorMessage={errorMessages.weekdays}
+          onChange={(weekdays) => updateValues({ weekdays })}
+        />
+        <ScheduleTextField
+          textRef={values.textRef}
+          onChange={(textRef) => updateValues({ textRef })}
+        />
+        <ReminderFields values={values} onChange={updateValues} />
+        <TextField
+          label="Name (optional)"
+          placeholder="Such as Lauds, or On the way home"
+          autoCapitalize="sentences"
+          returnKeyType="done"
+          defaultValue={initialValues.name}
+          errorMessage={errorMessages.name}
+          onChangeText={(name) => updateValues({ name })}
+        />
+        {scheduleId !== null && (
+          <DeleteScheduleButton scheduleId={scheduleId} onDeleted={() => setIsDeleted(true)} />
+        )}
+      </FormContent>
+      <SaveFooter form={form} />
+      <UnsavedChangesGuard hasUnsavedChanges={form.isDirty && !isFinished} />
+    </Screen>
+  );
+}
+
+function SaveFooter({ form }: { form: ScheduleFormState }): ReactElement {
+  const { background, border } = useColors();
+  const insets = useSafeAreaInsets();
+  const { save: saveMessage, ...fieldMessages } = form.errorMessages;
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.footer, { backgroundColor: background, borderColor: border }]}
+    >
+      <View style={styles.footerColumn}>
+        {saveMessage !== undefined && <ErrorMessage message={saveMessage} />}
+        {Object.values(fieldMessages).some(Boolean) && (
+          <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
+            Not saved yet. See the note above.
+          </Text>
+        )}
+        <Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: 1 },
+  footerColumn: { ...COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { DateTime } from 'luxon';
+
+const DATE_PATTERNS = {
+  /** Friday 8 January */
+  weekdayAndDate: 'cccc d MMMM',
+  /** Friday 8 January 2027 */
+  weekdayAndFullDate: 'cccc d MMMM yyyy',
+  /** 8 January 2027 */
+  fullDate: 'd MMMM yyyy',
+  /** January 2027 */
+  monthAndYear: 'MMMM yyyy',
+  /** Jan */
+  shortMonth: 'MMM',
+};
+
+/** Parses `YYYY-MM-DD` or `YYYY-MM` in UTC, so that the phone's zone cannot change the date. */
+export function parseCalendarDate(isoDate: string): DateTime {
+  return DateTime.fromISO(isoDate, { zone: 'utc' });
+}
+
+/** Formats `YYYY-MM-DD` or `YYYY-MM` in English, like the rest of the interface. */
+export function formatCalendarDate(isoDate: string, pattern: keyof typeof DATE_PATTERNS): string {
+  return parseCalendarDate(isoDate).toFormat(DATE_PATTERNS[pattern], { locale: 'en' });
+}

@@ -1,0 +1,31 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { ColorsContext } from '../../ui/theme';
+import { DARK_COLORS, LIGHT_COLORS } from '../../ui/tokens';
+import { FONT_ASSETS } from '../../ui/typography';
+import { useDependencies } from '../shared/app-dependencies';
+import { useSettingsQuery } from '../shared/use-settings';
+
+/** Renders `children` once the fonts and the settings have loaded or failed. */
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const { appWindow } = useDependencies();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const settingsQuery = useSettingsQuery();
+  const systemScheme = useColorScheme();
+  const appearance = settingsQuery.data?.appearance ?? 'system';
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  useEffect(() => appWindow.setAppearance(appearance), [appWindow, appearance]);
+
+  if (!settingsQuery.isFetched || !(areFontsLoaded || fontError)) return null;
+
+  return (
+    <ColorsContext value={isDark ? DARK_COLORS : LIGHT_COLORS}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ColorsContext>
+  );
+}

@@ -1,0 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { SPACING } from './tokens';
+
+/** A validation or save error, placed beside its field and announced when it appears. */
+export function ErrorMessage({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.container}>
+      <Icon icon={CircleAlert} color="danger" size={18} />
+      <Text role="alert" variant="captionStrong" color="danger" style={styles.text}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './text';
+import { useColors } from './theme';
+import { COLUMN_STYLE, SPACING } from './tokens';
+
+/** The distance kept between the caret and the keyboard, with room for an error and a footer. */
+const KEYBOARD_OFFSET = 120;
+
+interface ScreenProps {
+  /** False when a tab bar, a footer or a list's own padding clears the home indicator. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
+/** The background and safe area of a screen that is not on a sky. */
+export function Screen({ hasBottomInset = true, children }: ScreenProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.background,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: hasBottomInset ? insets.bottom : 0,
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The large title at the top of a tab's content. */
+export function ScreenTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="title" style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
+/** A scrolling column of sections. */
+export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A scrolling column of fields that keeps the caret above the keyboard. */
+export function FormContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: SPACING.lg, marginBottom: -SPACING.sm },
+  content: {
+    ...COLUMN_STYLE,
+    flexGrow: 1,
+    gap: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xxl,
+  },
+});

@@ -1,0 +1,62 @@
+import { useState, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { ErrorMessage } from './error-message';
+import { Section } from './section';
+import { useColors } from './theme';
+import { RADIUS, SPACING } from './tokens';
+import { TEXT_STYLES } from './typography';
+
+type TextFieldProps = Omit<ComponentPropsWithRef<typeof TextInput>, 'onFocus' | 'onBlur'> & {
+  label: string;
+  errorMessage?: string;
+};
+
+export function TextField({
+  label,
+  errorMessage,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+
+  return (
+    <Section label={label}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          {
+            color: colors.text,
+            backgroundColor: colors.surface,
+            borderColor: errorMessage === undefined ? validBorderColor : colors.danger,
+          },
+          style,
+        ]}
+        {...inputProps}
+      />
+      {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...TEXT_STYLES.reading,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    // The border colour is the focus indicator.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
