@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatMarkedText } from '../../../test/search-helpers';
 import { createPrayerHit, createVerseHit } from './search-hits';

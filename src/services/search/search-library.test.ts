@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createInventedLibrary, createPrayerInstall } from '../../../test/search-helpers';
 import { createTestDependencies } from '../../../test/test-dependencies';
