@@ -7,6 +7,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
 const TRACK_PADDING = 3;
+/** Tabs stay above their content, so larger labels would leave the content no height. */
+const TAB_MAX_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -52,7 +54,12 @@ export function SegmentedControl<Value extends string | number>({
                 isSelected && [styles.selectedSegment, { backgroundColor: colors.surfaceRaised }],
               ]}
             >
-              <Text variant="captionStrong" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textMuted'}
+                isCentered
+                maxFontSizeMultiplier={isTabList ? TAB_MAX_FONT_SCALE : undefined}
+              >
                 {option.label}
               </Text>
             </View>

@@ -81,6 +81,8 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
   return (
     <SheetFrame title={title} onClose={onClose}>
       <ScrollView
+        // Each step of a flow starts at its top.
+        key={title}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
