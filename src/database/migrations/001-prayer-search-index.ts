@@ -36,7 +36,7 @@ const DELETE_OLD_ROW = `INSERT INTO prayer_search (prayer_search, rowid, title, 
 // secure-delete erases a word from the index pages, but not from the page keys in
 // prayer_search_idx. A key is one marker byte and a prefix of the page's first word, up to the
 // whole word. In the rare case that no indexed word has that prefix any more, a rebuild erases it.
-// Keys of up to three characters are the majority and reveal nothing, so they are not checked.
+// Keys of up to three characters are the majority and reveal little, so they are not checked.
 const ERASE_STALE_PAGE_KEYS = `INSERT INTO prayer_search (prayer_search)
   SELECT 'rebuild' WHERE EXISTS (
     SELECT 1 FROM (SELECT CAST(substr(term, 2) AS TEXT) AS prefix FROM prayer_search_idx)

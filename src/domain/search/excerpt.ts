@@ -29,19 +29,18 @@ export function createExcerpt(
 /** Returns the range that fits in an excerpt with the most distinct terms in the fewest words. */
 function findDensestRange(markedWords: readonly MarkedWord[]): TextRange {
   let densest = { start: 0, end: 0, termCount: 0, wordCount: 0 };
-  // Ordered by position: each term is inserted again at its latest match.
-  const latestWordByTerm = new Map<number, MarkedWord>();
+  // The latest match of each term that is within an excerpt's length, in text order.
+  let windowWords: MarkedWord[] = [];
 
   for (const lastWord of markedWords) {
-    latestWordByTerm.delete(lastWord.termIndex);
-    latestWordByTerm.set(lastWord.termIndex, lastWord);
-    let firstWord = lastWord;
-    for (firstWord of latestWordByTerm.values()) {
-      if (firstWord === lastWord || lastWord.end - firstWord.start <= MAX_EXCERPT_LENGTH) break;
-      latestWordByTerm.delete(firstWord.termIndex);
-    }
+    windowWords = windowWords.filter(
+      ({ termIndex, start }) =>
+        termIndex !== lastWord.termIndex && lastWord.end - start <= MAX_EXCERPT_LENGTH,
+    );
+    windowWords.push(lastWord);
 
-    const termCount = latestWordByTerm.size;
+    const [firstWord = lastWord] = windowWords;
+    const termCount = windowWords.length;
     const wordCount = lastWord.wordIndex - firstWord.wordIndex + 1;
     const isDenser = termCount === densest.termCount && wordCount < densest.wordCount;
     if (termCount > densest.termCount || isDenser) {

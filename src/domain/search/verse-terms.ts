@@ -16,7 +16,7 @@ const SIMILARITY = { inflection: 0.9, completion: 0.85, synonym: 0.8 };
 const BASE_WEIGHT = 0.5;
 
 /** Library words that are searched for together and share one weight. */
-export interface FormGroup {
+interface FormGroup {
   forms: string[];
   /** The fraction of the verses that contain one of `forms`. */
   frequency: number;
@@ -57,6 +57,7 @@ export function createVerseTerms(
     return {
       word,
       weightsByForm,
+      // `completions` has only the commonest; any other is worth as much as the last of them.
       prefixWeight: weightsByForm.get(completions.at(-1)?.word ?? '') ?? 0,
       likeliestForm:
         spellings.find((spelling) => isLibraryWord(vocabulary, spelling)) ??

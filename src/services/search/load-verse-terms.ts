@@ -12,7 +12,7 @@ import type { WordQuery } from '../../domain/search/word-query';
 const MAX_MISSPELLED_WORD_COUNT = 5;
 const MAX_CORRECTIONS_PER_WORD = 4;
 
-/** Finds the library words that match each word of `query`: one statement, or three to correct it. */
+/** Finds the library words that match `query`, in one statement or, to correct it, three. */
 export async function loadVerseTerms(
   libraryDatabase: SqlExecutor,
   query: WordQuery,

@@ -36,7 +36,6 @@ export async function searchLibrary(
   const isOnlyReference =
     /\d/.test(queryText) &&
     (references.passages.length + references.bookCodes.length > 0 || references.problem !== null);
-
   const hasWords = wordQuery.words.length > 0;
 
   // One hit beyond each limit shows whether there are more.

@@ -30,7 +30,7 @@ const SEARCH_STAGES = [
   { compileQuery: compileWholeLibraryQuery, sufficientScore: 1.3 },
 ];
 
-/** Returns the verses with the exact phrase, most prominent first, and then the most similar ones. */
+/** Returns the verses with the exact phrase, most prominent first, then the most similar ones. */
 export async function searchScripture(
   libraryDatabase: SqlExecutor,
   query: WordQuery,
