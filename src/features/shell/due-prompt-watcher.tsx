@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { openDueSession } from '../../services/scheduling/due-session';
+import { openNextPrompt } from '../../services/prompt';
 import { openPrompt } from '../shared/navigation';
 import { usePromptBlockerCounts } from '../shared/prompt-blockers';
 import { useClockQuery } from '../shared/queries';
@@ -17,7 +17,7 @@ export function DuePromptWatcher(): ReactElement | null {
 
 function DuePromptOpener(): null {
   // The key is unique to this mount, so a session that has just ended is never read from the cache.
-  const sessionId = useClockQuery(['dueSession', useId()], openDueSession).data?.id;
+  const sessionId = useClockQuery(['dueSession', useId()], openNextPrompt).data?.id;
 
   useEffect(() => {
     if (sessionId === undefined) return;

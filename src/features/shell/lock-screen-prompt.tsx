@@ -1,6 +1,6 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
 
-import { openDueSession } from '../../services/scheduling/due-session';
+import { openNextPrompt } from '../../services/prompt';
 import { PromptScreen } from '../prompt/prompt-screen';
 import { useDependencies } from '../shared/app-dependencies';
 import { PromptBlocker } from '../shared/prompt-blockers';
@@ -14,7 +14,7 @@ import { useSettingsQuery } from '../shared/use-settings';
 export function LockScreenPrompt(): ReactElement {
   const { keyguard } = useDependencies();
   const hasSettings = useSettingsQuery().data !== undefined;
-  const { mutate, data: session, isError } = useServiceMutation(openDueSession);
+  const { mutate, data: session, isError } = useServiceMutation(openNextPrompt);
   const openNextSession = useCallback(() => mutate(), [mutate]);
   const shouldFinish = session === null || isError || !hasSettings;
 
