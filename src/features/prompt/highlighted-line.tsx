@@ -5,17 +5,14 @@ import type { LineStyle, TextLine } from '../../domain/text/prayer-text';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import type { TextSpan } from './line-spans';
+import type { TextSize } from './text-size';
 
 /** The system's font scale stops here, where a long word still fits the width of a phone. */
 const MAX_SCALED_FONT_SIZE = 52;
+const UNDERLINE_ALPHA_HEX = '73';
 const LINE_GAP_EM = 0.32;
 const INDENTS_EM: Record<LineStyle, number> = { prose: 0, poetry1: 0, poetry2: 1, selah: 2 };
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
-
-export interface TextSize {
-  fontSize: number;
-  lineHeight: number;
-}
 
 interface HighlightedLineProps extends TextSize {
   ref?: Ref<NativeText>;
@@ -53,14 +50,20 @@ export const HighlightedLine = memo(function HighlightedLine({
   onHiddenSpanPress,
 }: HighlightedLineProps): ReactElement {
   const colors = useColors();
+  const highlightColors = {
+    color: colors.accent,
+    textDecorationColor: `${colors.accent}${UNDERLINE_ALPHA_HEX}`,
+  };
+  // A no-break space keeps "O LORD" on one row.
+  const lineText = line.text.replace(/\bO /g, 'O\u00A0');
   const lineStart = spans[0]?.start ?? 0;
 
   function renderSpan(span: TextSpan): ReactNode {
-    const text = line.text.slice(span.start - lineStart, span.end - lineStart);
+    const text = lineText.slice(span.start - lineStart, span.end - lineStart);
     if (span.kind === 'plain') return text;
 
     return span.kind === 'highlighted' ? (
-      <NativeText key={span.start} style={[styles.highlighted, { color: colors.accent }]}>
+      <NativeText key={span.start} style={[styles.highlighted, highlightColors]}>
         {text}
       </NativeText>
     ) : (

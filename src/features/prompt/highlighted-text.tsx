@@ -5,8 +5,9 @@ import { joinLines, type TextLine } from '../../domain/text/prayer-text';
 import { useColors } from '../../ui/theme';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
 import { EdgeFade } from './edge-fade';
-import { HighlightedLine, type TextSize } from './highlighted-line';
+import { HighlightedLine } from './highlighted-line';
 import { listLineRanges, splitSpansByLine, type TextSpan } from './line-spans';
+import type { TextSize } from './text-size';
 import { useAutoScroll } from './use-auto-scroll';
 import { useScrollOverflow } from './use-scroll-overflow';
 
@@ -22,7 +23,7 @@ export interface TextHighlight {
 
 export const NO_HIGHLIGHT: TextHighlight = { spans: [], activeOffset: null };
 
-interface HighlightedTextProps {
+export interface HighlightedTextProps {
   lines: readonly TextLine[];
   highlight: TextHighlight;
   textSize: TextSize;
@@ -30,7 +31,7 @@ interface HighlightedTextProps {
   /** Content above the text that scrolls with it. */
   header?: ReactNode;
   /** The background colours at the top and at the bottom; by default the screen's background. */
-  edgeColors?: readonly [top: string, bottom: string, ...unused: string[]];
+  edgeColors?: { top: string; bottom: string };
   /** What a screen reader says; by default the whole text. */
   accessibilityLabel?: string;
   /** Must keep its identity, or every line renders again. */
@@ -51,7 +52,6 @@ export function HighlightedText({
   style,
 }: HighlightedTextProps): ReactElement {
   const { background } = useColors();
-  const [topColor, bottomColor] = edgeColors ?? [background, background];
   const text = useMemo(() => joinLines(lines), [lines]);
   const lineRanges = useMemo(() => listLineRanges(lines), [lines]);
   const lineSpans = splitSpansByLine(lineRanges, spans);
@@ -75,7 +75,12 @@ export function HighlightedText({
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {header}
-          <View accessible role="article" aria-label={accessibilityLabel ?? text}>
+          <View
+            accessible
+            role="article"
+            aria-label={accessibilityLabel ?? text}
+            style={styles.lines}
+          >
             {lines.slice(0, maxLineCount).map((line, index) => (
               <HighlightedLine
                 key={index}
@@ -91,13 +96,15 @@ export function HighlightedText({
           </View>
         </View>
       </ScrollView>
-      {hasOverflowAbove && <EdgeFade edge="top" color={topColor} />}
-      {hasOverflowBelow && <EdgeFade edge="bottom" color={bottomColor} />}
+      {hasOverflowAbove && <EdgeFade edge="top" color={edgeColors?.top ?? background} />}
+      {hasOverflowBelow && <EdgeFade edge="bottom" color={edgeColors?.bottom ?? background} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1 },
-  content: { ...COLUMN_STYLE, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+  content: { ...COLUMN_STYLE, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.md },
+  // A ragged edge looks as wide as the straight one with a smaller margin.
+  lines: { marginEnd: -SPACING.sm },
 });

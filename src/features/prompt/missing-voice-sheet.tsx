@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { getLanguageName } from '../../domain/speech/languages';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
-import { useServiceMutation } from '../shared/queries';
 import { useSpeechLocale } from './use-speech-locale';
+import { useUnlockedMutation } from './use-unlocked-mutation';
 
 /** iOS lets an app open only its own page of Settings, so the message gives the way from there. */
 const VOICE_SETTINGS_LOCATION = Platform.select({
@@ -21,8 +21,7 @@ interface MissingVoiceSheetProps {
 
 export function MissingVoiceSheet({ textLocale, onClose }: MissingVoiceSheetProps): ReactElement {
   const languageName = getLanguageName(useSpeechLocale(textLocale));
-  const { mutate: openVoiceSettings } = useServiceMutation(async ({ keyguard, systemSettings }) => {
-    if (!(await keyguard.requestDismissKeyguard())) return;
+  const { mutate: openVoiceSettings } = useUnlockedMutation(async ({ systemSettings }) => {
     await systemSettings.openVoiceSettings();
     onClose();
   });

@@ -10,7 +10,9 @@ import type { Dependencies } from '../dependencies';
 import { startAudioActivity, type AudioActivity } from './audio-activity';
 import { getSpeechSettings } from './speech-settings';
 
-interface ListeningCallbacks {
+export interface ListeningCallbacks {
+  /** Called at most once, just before the microphone opens. */
+  onBeforeStart?(): void;
   /** Called at most once, when the microphone is open. */
   onStart(): void;
   onResult(result: { transcript: string; isFinal: boolean }): void;
@@ -67,6 +69,7 @@ function runRecognizer(
       }
     });
     signal.addEventListener('abort', stopRecognizer);
+    callbacks.onBeforeStart?.();
     recognizer.start(options);
   });
 }
@@ -127,6 +130,14 @@ async function listenOnDeviceFirst(
   return { status: canDownloadModel ? 'modelRequired' : 'unavailable' };
 }
 
+function limitToOneCall(callback?: () => void): () => void {
+  let hasBeenCalled = false;
+  return () => {
+    if (!hasBeenCalled) callback?.();
+    hasBeenCalled = true;
+  };
+}
+
 /** Listens on the device if it can, and otherwise, with consent, through the system service. */
 export function startListening(
   dependencies: Dependencies,
@@ -134,15 +145,14 @@ export function startListening(
   callbacks: ListeningCallbacks,
 ): AudioActivity<ListeningOutcome> {
   // An on-device attempt can start and then fail, after which the system service starts too.
-  let hasStarted = false;
-  function onStart(): void {
-    if (!hasStarted) callbacks.onStart();
-    hasStarted = true;
-  }
+  const attemptCallbacks = {
+    ...callbacks,
+    onBeforeStart: limitToOneCall(callbacks.onBeforeStart),
+    onStart: limitToOneCall(callbacks.onStart),
+  };
 
   return startAudioActivity<ListeningOutcome>(dependencies, {
-    run: (signal) =>
-      listenOnDeviceFirst(dependencies, speechText, { ...callbacks, onStart }, signal),
+    run: (signal) => listenOnDeviceFirst(dependencies, speechText, attemptCallbacks, signal),
     stoppedOutcome: { status: 'stopped' },
     failedOutcome: { status: 'failed' },
   });

@@ -1,9 +1,4 @@
-import type {
-  ModelDownloadStatus,
-  OnDeviceSupport,
-  RecognitionMode,
-  SpeechPermission,
-} from '../../adapters/speech-recognizer';
+import type { ModelDownloadStatus, OnDeviceSupport } from '../../adapters/speech-recognizer';
 import type { Dependencies } from '../dependencies';
 import { getSpeechSettings } from './speech-settings';
 
@@ -31,13 +26,6 @@ export async function getMicrophoneAvailability(
 
   const permission = await speechRecognizer.getPermission('onDevice');
   return permission === 'denied' ? 'permissionDenied' : 'available';
-}
-
-export function requestSpeechPermission(
-  { speechRecognizer }: Dependencies,
-  mode: RecognitionMode,
-): Promise<SpeechPermission> {
-  return speechRecognizer.requestPermission(mode);
 }
 
 export async function canDownloadOfflineModel(

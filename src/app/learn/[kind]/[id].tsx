@@ -1,0 +1,1 @@
+export { MemorizationScreen as default } from '../../../features/memorization/memorization-screen';

@@ -1,0 +1,63 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { FadeIn } from '../../ui/fade-in';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { useDependencies } from '../shared/app-dependencies';
+import type { LiveRecitation } from './use-recitation';
+import { useUnlockedMutation } from './use-unlocked-mutation';
+
+function describeListeningProblem({ availability, listening }: LiveRecitation): string | null {
+  if (availability === 'permissionDenied') return 'The microphone is off.';
+  if (availability === 'unavailable') return 'This phone cannot follow your voice.';
+  if (listening.state.status === 'noSpeech') return 'Listening has paused.';
+  if (listening.state.status === 'failed') return 'Listening did not work just now.';
+  return null;
+}
+
+interface RecitationNoteProps {
+  recitation: LiveRecitation;
+  /** A sentence that says how to go on without the microphone. */
+  alternative: string;
+}
+
+/** Says why the app is not listening, or invites the reader to say the words once more. */
+export function RecitationNote({
+  recitation,
+  alternative,
+}: RecitationNoteProps): ReactElement | null {
+  const { screenReader } = useDependencies();
+  const { mutate: openAppSettings } = useUnlockedMutation(({ systemSettings }) =>
+    systemSettings.openAppSettings(),
+  );
+  const problem = describeListeningProblem(recitation);
+  const message = problem ? `${problem}\n${alternative}` : recitation.repeatInvitation;
+  const announcement = recitation.listening.isActive ? null : message;
+
+  useEffect(() => {
+    if (announcement) screenReader.announceMessage(announcement);
+  }, [announcement, screenReader]);
+
+  if (message === null) return null;
+
+  return (
+    <FadeIn key={message} style={styles.note}>
+      <Text
+        variant={problem ? 'caption' : 'readingItalic'}
+        color={problem ? 'textMuted' : 'accent'}
+        isCentered
+      >
+        {message}
+      </Text>
+      {recitation.availability === 'permissionDenied' && (
+        <Button label="Allow it in Settings" variant="link" onPress={openAppSettings} />
+      )}
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginTop: SPACING.sm, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { ErrorMessage } from '../../ui/error-message';
+import { RADIUS, SKY_COLORS, SPACING } from '../../ui/tokens';
+
+interface SaveFailureFooterProps {
+  onRetry: () => void;
+  onLeave: () => void;
+}
+
+/** It is not a sheet, because iOS cannot present one while the affirm sheet closes. */
+export function SaveFailureFooter({ onRetry, onLeave }: SaveFailureFooterProps): ReactElement {
+  return (
+    <View style={styles.card}>
+      <ErrorMessage message="That could not be saved. If your phone is short of space, free a little and try again." />
+      <Button label="Try again" onPress={onRetry} style={styles.retryButton} />
+      <Button label="Leave for now" variant="mutedLink" onPress={onLeave} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: SKY_COLORS.surface,
+  },
+  retryButton: { marginTop: SPACING.lg, marginBottom: SPACING.xs },
+});
