@@ -1,9 +1,18 @@
 import type { SqlExecutor } from '../adapters/sql-database';
-import type { CustomPrayer } from '../domain/prayers/custom-prayer';
+import type { CustomPrayer, PrayerCursor } from '../domain/prayers/custom-prayer';
 import { insertRows } from './insert-rows';
 
 const SELECT_PRAYERS = `SELECT id, title, body, locale, created_at AS createdAt, updated_at AS updatedAt
   FROM custom_prayers`;
+
+// 400 characters fill a list row on a tablet.
+const SELECT_SUMMARIES = `SELECT id, title, substr(body, 1, 400) AS bodyPrefix, created_at AS createdAt
+  FROM custom_prayers`;
+
+export interface PrayerSummary extends PrayerCursor {
+  title: string;
+  bodyPrefix: string;
+}
 
 export async function findCustomPrayer(
   executor: SqlExecutor,
@@ -15,6 +24,25 @@ export async function findCustomPrayer(
 
 export function listCustomPrayers(executor: SqlExecutor): Promise<CustomPrayer[]> {
   return executor.execute<CustomPrayer>(`${SELECT_PRAYERS} ORDER BY created_at, id`);
+}
+
+/** Returns up to `limit` prayers that are older than `cursor`, newest first. */
+export function listPrayerSummaries(
+  executor: SqlExecutor,
+  cursor: PrayerCursor | null,
+  limit: number,
+): Promise<PrayerSummary[]> {
+  const whereClause = cursor ? 'WHERE (created_at, id) < (?, ?)' : '';
+  return executor.execute<PrayerSummary>(
+    `${SELECT_SUMMARIES} ${whereClause} ORDER BY created_at DESC, id DESC LIMIT ?`,
+    cursor ? [cursor.createdAt, cursor.id, limit] : [limit],
+  );
+}
+
+export function listFavouritePrayerSummaries(executor: SqlExecutor): Promise<PrayerSummary[]> {
+  return executor.execute<PrayerSummary>(
+    `${SELECT_SUMMARIES} WHERE id IN (SELECT text_id FROM favourites WHERE text_kind = 'custom')`,
+  );
 }
 
 export function insertCustomPrayers(
@@ -30,4 +58,18 @@ export function insertCustomPrayers(
     updated_at: prayer.updatedAt,
   }));
   return insertRows(executor, 'custom_prayers', rows);
+}
+
+export async function updateCustomPrayer(
+  executor: SqlExecutor,
+  { id, title, body, locale, updatedAt }: Omit<CustomPrayer, 'createdAt'>,
+): Promise<void> {
+  await executor.execute(
+    'UPDATE custom_prayers SET title = ?, body = ?, locale = ?, updated_at = ? WHERE id = ?',
+    [title, body, locale, updatedAt, id],
+  );
+}
+
+export async function deleteCustomPrayerRow(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute('DELETE FROM custom_prayers WHERE id = ?', [id]);
 }

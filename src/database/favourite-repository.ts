@@ -27,3 +27,15 @@ export function insertFavourites(
   }));
   return insertRows(executor, 'favourites', rows);
 }
+
+export async function hasFavourite(executor: SqlExecutor, { kind, id }: TextRef): Promise<boolean> {
+  const rows = await executor.execute(
+    'SELECT 1 FROM favourites WHERE text_kind = ? AND text_id = ?',
+    [kind, id],
+  );
+  return rows.length > 0;
+}
+
+export async function deleteFavourite(executor: SqlExecutor, { kind, id }: TextRef): Promise<void> {
+  await executor.execute('DELETE FROM favourites WHERE text_kind = ? AND text_id = ?', [kind, id]);
+}

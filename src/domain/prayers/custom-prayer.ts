@@ -15,6 +15,9 @@ export interface CustomPrayer {
   updatedAt: string;
 }
 
+/** The sort key of the last prayer of a page. */
+export type PrayerCursor = Pick<CustomPrayer, 'createdAt' | 'id'>;
+
 /** Applies NFC, converts every line break to LF, removes NUL and trims outer whitespace. */
 export function normalizeUserText(text: string): string {
   return text
