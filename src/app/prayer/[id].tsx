@@ -1,0 +1,1 @@
+export { EditPrayerScreen as default } from '../../features/prayers/edit-prayer-screen';

@@ -1,0 +1,1 @@
+export { TextDetailScreen as default } from '../../../features/library/text-detail/text-detail-screen';

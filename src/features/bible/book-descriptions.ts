@@ -1,0 +1,3 @@
+export function describeChapterCount(chapterCount: number): string {
+  return chapterCount === 1 ? '1 chapter' : `${chapterCount} chapters`;
+}

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Collection } from '../../../domain/scripture/collections';
+import { Icon } from '../../../ui/icon';
+import { SkyWindow } from '../../../ui/sky/sky-window';
+import { Text } from '../../../ui/text';
+import { COLUMN_STYLE, SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { Chip } from '../chip';
+import { getCollectionSkyPhase } from '../collection-sky';
+import { useTextOption } from '../text-picker-context';
+
+const WINDOW_WIDTH = 104;
+/** The largest scale at which "Morning" fits `WINDOW_WIDTH`. */
+const WINDOW_MAX_FONT_SCALE = 1.4;
+
+/** The collections by hour as arched windows, above the collections by need as chips. */
+export function CollectionCarousels({
+  collections,
+}: {
+  collections: readonly Collection[];
+}): ReactElement {
+  return (
+    <View style={styles.container}>
+      {(['hour', 'need'] as const).map((group) => (
+        <ScrollView
+          key={group}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.carousel}
+        >
+          {collections
+            .filter((collection) => collection.group === group)
+            .map((collection) => (
+              <CollectionButton key={collection.tag} collection={collection} />
+            ))}
+        </ScrollView>
+      ))}
+    </View>
+  );
+}
+
+function CollectionButton({ collection }: { collection: Collection }): ReactElement {
+  const { tag, title, group } = collection;
+  const { isSelected, onPress } = useTextOption({ kind: 'rotate', id: null, collectionTag: tag });
+  const label = isSelected ? `${title} collection, Chosen` : `${title} collection`;
+
+  if (group === 'need') {
+    return (
+      <Chip title={title} accessibilityLabel={label} isSelected={isSelected} onPress={onPress} />
+    );
+  }
+
+  return (
+    <Touchable role="button" aria-label={label} onPress={onPress}>
+      <SkyWindow phase={getCollectionSkyPhase(tag)} width={WINDOW_WIDTH}>
+        <View style={styles.caption}>
+          {isSelected && <Icon icon={Check} color="accent" size={16} />}
+          <Text
+            variant="section"
+            maxFontSizeMultiplier={WINDOW_MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </View>
+      </SkyWindow>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...COLUMN_STYLE, paddingHorizontal: 0, gap: SPACING.sm },
+  carousel: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+  title: { fontSize: 18, lineHeight: 26 },
+});

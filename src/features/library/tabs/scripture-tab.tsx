@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BOOKS } from '../../../domain/scripture/books';
+import type { PassagePreview } from '../../../domain/scripture/passage';
+import { convertPassagePreview } from '../../../domain/text/text-preview';
+import {
+  isWholeBibleIncluded,
+  listCollections,
+  listCuratedPassages,
+} from '../../../services/scripture';
+import { Banner } from '../../../ui/banner';
+import { Card } from '../../../ui/card';
+import { ButtonRow } from '../../../ui/row';
+import { Section } from '../../../ui/section';
+import { COLUMN_STYLE, SPACING } from '../../../ui/tokens';
+import { useLibraryQuery } from '../../shared/queries';
+import { QueryFallback } from '../../shared/query-fallback';
+import { TextList, type TextSection } from '../text-list';
+import { useIsInPicker } from '../text-picker-context';
+import { CollectionCarousels } from './collection-carousels';
+import { FavouritesRotationCard } from './favourites-rotation-card';
+
+export function ScriptureTab(): ReactElement {
+  const isInPicker = useIsInPicker();
+  const curationQuery = useLibraryQuery(['curation'], async (dependencies) => ({
+    hasWholeBible: await isWholeBibleIncluded(dependencies),
+    collections: await listCollections(dependencies),
+    sections: groupByBook(await listCuratedPassages(dependencies)),
+  }));
+  if (curationQuery.data === undefined) return <QueryFallback query={curationQuery} />;
+
+  const { hasWholeBible, collections, sections } = curationQuery.data;
+
+  return (
+    <TextList
+      sections={sections}
+      header={
+        <View style={styles.header}>
+          {isInPicker && (
+            <View style={styles.column}>
+              <FavouritesRotationCard />
+              <Section label="Rotate through a collection" />
+            </View>
+          )}
+          <CollectionCarousels collections={collections} />
+          {!isInPicker && (
+            <View style={styles.column}>
+              <WholeBibleLink isIncluded={hasWholeBible} />
+            </View>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+function WholeBibleLink({ isIncluded }: { isIncluded: boolean }): ReactElement {
+  if (!isIncluded) {
+    return (
+      <Banner
+        icon={BookOpen}
+        title="The whole Bible is not included"
+        message="This copy of the app has the verses below. You can add any other passage under My prayers."
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <ButtonRow
+        icon={BookOpen}
+        title="The whole Bible"
+        subtitle="Choose any verse or passage"
+        onPress={() => router.navigate('/bible')}
+      />
+    </Card>
+  );
+}
+
+function groupByBook(passages: readonly PassagePreview[]): TextSection[] {
+  return BOOKS.map((book) => ({
+    heading: { title: book.name, variant: 'section' },
+    rows: passages.filter(({ bookCode }) => bookCode === book.code).map(convertPassagePreview),
+  }));
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingTop: SPACING.sm },
+  column: { ...COLUMN_STYLE, gap: SPACING.xl },
+});

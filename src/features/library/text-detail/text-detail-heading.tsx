@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { parsePassageId } from '../../../domain/scripture/passage-id';
+import { getLanguageName } from '../../../domain/speech/languages';
+import type { PrayerText } from '../../../domain/text/prayer-text';
+import { Button } from '../../../ui/button';
+import type { SkyPhase } from '../../../ui/sky/sky-palettes';
+import { SkyWindow } from '../../../ui/sky/sky-window';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
+import { openChapter } from '../../bible/bible-navigation';
+import { DeletePrayerButton } from '../../prayers/delete-prayer-button';
+import { BackupOfferBanner } from '../../settings/backup-offer-banner';
+import { closeScreen } from '../../shared/navigation';
+
+/** On a shorter screen the arched window would push the text out of view. */
+const MIN_HEIGHT_FOR_WINDOW = 640;
+
+export interface TextDetail {
+  text: PrayerText;
+  skyPhase: SkyPhase;
+  hasWholeBible: boolean;
+}
+
+/** Memoized, because the screen renders again at each spoken word. */
+export const TextDetailHeading = memo(function TextDetailHeading({
+  text: { textRef, title, locale },
+  skyPhase,
+  hasWholeBible,
+}: TextDetail): ReactElement {
+  const hasWindow = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_WINDOW;
+  const isPrayer = textRef.kind === 'custom';
+  const range = hasWholeBible && !isPrayer ? parsePassageId(textRef.id) : null;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.heading}>
+        {hasWindow && (
+          <View style={styles.window}>
+            <SkyWindow phase={skyPhase} width={96} />
+          </View>
+        )}
+        <Text role="heading" variant="heading" isCentered style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" isCentered>
+          {locale === null ? 'Berean Standard Bible' : `My prayer · ${getLanguageName(locale)}`}
+        </Text>
+      </View>
+      <View style={styles.links}>
+        {range && (
+          <Button
+            label="Read the chapter"
+            variant="link"
+            onPress={() => openChapter(range, range.verseStart)}
+          />
+        )}
+        {isPrayer && <PrayerLinks prayerId={textRef.id} />}
+      </View>
+      {isPrayer && <BackupOfferBanner />}
+    </View>
+  );
+});
+
+function PrayerLinks({ prayerId }: { prayerId: string }): ReactElement {
+  return (
+    <>
+      <Button
+        label="Edit"
+        variant="link"
+        onPress={() => router.navigate({ pathname: '/prayer/[id]', params: { id: prayerId } })}
+      />
+      <DeletePrayerButton label="Delete" prayerId={prayerId} onDeleted={closeScreen} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: SPACING.md },
+  heading: { gap: SPACING.xs },
+  window: { alignSelf: 'center', marginBottom: SPACING.lg },
+  title: { fontSize: 30, lineHeight: 36 },
+  links: {
+    minHeight: SPACING.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+  },
+});

@@ -1,0 +1,111 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import {
+  customPrayerInputSchema,
+  type CustomPrayerInput,
+} from '../../domain/prayers/custom-prayer';
+import { saveCustomPrayer } from '../../services/custom-prayers';
+import { Icon } from '../../ui/icon';
+import { FormContent, Screen } from '../../ui/screen';
+import { HeaderButton, ScreenHeader } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { closeScreen } from '../shared/navigation';
+import { useServiceMutation } from '../shared/queries';
+import { SaveFailureSheet } from '../shared/save-failure-sheet';
+import { UnsavedChangesGuard } from '../shared/unsaved-changes-guard';
+import { useSettings } from '../shared/use-settings';
+import { DeletePrayerButton } from './delete-prayer-button';
+import { PrayerLanguageField } from './prayer-language-field';
+import { PrayerTextField } from './prayer-text-field';
+
+interface PrayerFormProps {
+  prayerId: string;
+  isNew: boolean;
+  initialValues: CustomPrayerInput;
+}
+
+export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps): ReactElement {
+  const { backupEnabled } = useSettings();
+  const { control, formState, handleSubmit, setFocus } = useForm<CustomPrayerInput>({
+    defaultValues: initialValues,
+    resolver: valibotResolver(customPrayerInputSchema),
+  });
+  const saveMutation = useServiceMutation((dependencies, input: CustomPrayerInput) =>
+    saveCustomPrayer(dependencies, prayerId, input),
+  );
+  const isSaved = saveMutation.isSuccess;
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  const submitForm = handleSubmit((input) => {
+    Keyboard.dismiss();
+    saveMutation.mutate(input);
+  });
+
+  // Navigating in an effect lets the guard see that nothing is unsaved first.
+  useEffect(() => {
+    if (isDeleted) router.dismissAll();
+    else if (isSaved && isNew) router.replace(`/text/custom/${prayerId}`);
+    else if (isSaved) closeScreen();
+  }, [isDeleted, isSaved, isNew, prayerId]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={isNew ? 'New prayer' : 'Edit prayer'}
+        leading={<HeaderButton label="Cancel" onPress={closeScreen} />}
+        trailing={<HeaderButton label="Save" isPrimary onPress={submitForm} />}
+      />
+      <FormContent>
+        <PrayerTextField
+          name="title"
+          control={control}
+          placeholder="Name your prayer"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('body')}
+        />
+        <PrayerTextField
+          name="body"
+          control={control}
+          placeholder="Write or paste the words you want to pray"
+          multiline
+          style={styles.bodyInput}
+        />
+        <PrayerLanguageField control={control} />
+        <View style={styles.privacyNote}>
+          <Icon icon={Lock} color="textMuted" size={16} />
+          <Text variant="caption" color="textMuted" style={styles.privacyText}>
+            {backupEnabled ? 'Kept on this phone and in your backup.' : 'Kept on this phone.'}
+          </Text>
+        </View>
+        {!isNew && (
+          <DeletePrayerButton
+            label="Delete this prayer"
+            prayerId={prayerId}
+            onDeleted={() => setIsDeleted(true)}
+          />
+        )}
+      </FormContent>
+      <SaveFailureSheet mutation={saveMutation} />
+      <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty && !isSaved && !isDeleted} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A longer text scrolls inside the field, which keeps its message and its counter in view.
+  bodyInput: { minHeight: 260, maxHeight: 340 },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  privacyText: { flex: 1 },
+});
