@@ -42,7 +42,7 @@ function createEmitter() {
 
 /**
  * Evaluates the real adapter and notify-kit's real JavaScript, as a new process on `system` would.
- * notify-kit reads the platform at import and the time from `Date`, so each evaluation gets its own.
+ * notify-kit reads the platform at import and the time from `Date`, so both are injected.
  */
 export function startNotifeeRuntime(system: FakeNotificationSystem) {
   const nativeModule = new FakeNotifeeModule(system);

@@ -17,7 +17,7 @@ export interface NotificationScheduler {
   readonly reportsBackgroundDelivery: boolean;
 
   getPermissions(): Promise<NotificationPermissions>;
-  /** Shows the system's dialog for the `notifications` permission, if the system still offers it. */
+  /** Shows the dialog for the `notifications` permission, if the system still offers it. */
   requestPermission(): Promise<void>;
   openPermissionSettings(permission: NotificationPermission): Promise<void>;
 

@@ -27,7 +27,7 @@ export class FakeNotificationSystem {
   maxPendingCount = 0;
   lastAlarmTime = -Infinity;
 
-  /** Separate from `pendingRequests`, because Android deletes alarms without telling the library. */
+  /** Separate from `pendingRequests`: Android deletes alarms without telling the library. */
   private readonly alarmTimes = new Map<string, number>();
 
   constructor(

@@ -12,6 +12,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
       dayCount: 21,
     },
     { seed: 3, zone: 'America/New_York', startDate: '2027-03-13', scheduleCount: 2, dayCount: 60 },
+    { seed: 7, zone: 'Europe/London', startDate: '2027-10-30', scheduleCount: 12, dayCount: 10 },
   ])(
     '$scheduleCount schedules from $zone have no lost, duplicate or mistimed prompt',
     async (options) => {

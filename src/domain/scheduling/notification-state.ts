@@ -38,6 +38,7 @@ export function isPausedAt(pause: Pause | null, time: DateTime): boolean {
 }
 
 export function createSnooze(occurrenceKey: string, currentTime: DateTime): Snooze {
-  const snoozedUntil = formatUtcTimestamp(currentTime.plus({ minutes: SNOOZE_MINUTES }));
-  return { occurrenceKey, snoozedUntil };
+  // iOS truncates a trigger to whole seconds, and must not fire before the snooze has ended.
+  const endTime = currentTime.toUTC().plus({ minutes: SNOOZE_MINUTES }).startOf('second');
+  return { occurrenceKey, snoozedUntil: formatUtcTimestamp(endTime) };
 }

@@ -14,7 +14,7 @@ export type RotationKind = 'favourites' | 'collection';
 /** The stored record of one prompt. Its timestamps keep the offset at which they were recorded. */
 export interface Session {
   id: string;
-  /** Null for "Pray now", unless it advances a schedule's collection. May name a deleted schedule. */
+  /** Null for "Pray now", unless it advances a collection. May name a deleted schedule. */
   scheduleId: string | null;
   /** Null for "Pray now". At most one session has a given key. */
   occurrenceKey: string | null;

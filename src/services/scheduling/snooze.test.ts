@@ -62,6 +62,14 @@ test('the end of a snooze does not displace a session that was opened during it'
   expect(session.scheduledFor).toBe('2027-01-08T07:10:00.000+00:00');
 });
 
+test('a snooze ends on a whole second', async () => {
+  dependencies.clock.setLocalTime('2027-01-08T07:02:03.700');
+
+  await snoozeDuePrompt(dependencies);
+
+  expect(listTriggerTimes(dependencies)[0]).toBe('2027-01-08T07:17:03.000Z');
+});
+
 test('a prompt can be snoozed a second time', async () => {
   await snoozeDuePrompt(dependencies);
   dependencies.clock.setLocalTime('2027-01-08T07:20');
