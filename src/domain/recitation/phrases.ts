@@ -1,5 +1,6 @@
-import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
+
+import { getPhoneticDistance, getPhoneticKey } from './phonetics';
 
 /**
  * Consecutive tokens that are compared as one word, because a recognizer splits and joins words:
@@ -7,59 +8,115 @@ import { distance } from 'fastest-levenshtein';
  */
 export interface Phrase {
   tokens: readonly string[];
-  /** The tokens without spaces. */
+  /** The phonetic key of each English token; in other languages, the token itself. */
+  tokenKeys: readonly string[];
+  /** `tokens`, joined. */
   spelling: string;
-  /** Empty where Double Metaphone does not apply. */
-  phoneticKey: string;
+  /** `tokenKeys`, joined. */
+  key: string;
 }
 
-export const MAX_PHRASE_LENGTH = 3;
+/** How the phrases of a language are compared. */
+export interface Language {
+  isEnglish: boolean;
+  getKey: (token: string) => string;
+  getDistance: (leftKey: string, rightKey: string) => number;
+  /** The lowest similarity at which two single tokens match. */
+  minTokenSimilarity: number;
+  /** The same for longer phrases, which resemble each other by chance less often. */
+  minPhraseSimilarity: number;
+}
 
-const MIN_SIMILARITY = 0.7;
-const MIN_SIMILARITY_WITH_NEAR_KEY = 0.6;
-const MIN_SIMILARITY_WITH_EQUAL_KEY = 0.4;
-const MAX_APPROXIMATE_TOKEN_COUNT = 3;
+const ENGLISH: Language = {
+  isEnglish: true,
+  getKey: getPhoneticKey,
+  getDistance: getPhoneticDistance,
+  minTokenSimilarity: 0.7,
+  minPhraseSimilarity: 0.55,
+};
 
-/** Lists the phrases that end with the last of `tokens`, shortest first. */
-export function listTrailingPhrases(tokens: readonly string[], isEnglish: boolean): Phrase[] {
+const OTHER_LANGUAGE: Language = {
+  isEnglish: false,
+  getKey: (token) => token,
+  getDistance: distance,
+  minTokenSimilarity: 0.75,
+  minPhraseSimilarity: 0.75,
+};
+
+const MAX_PHRASE_TOKEN_COUNT = 3;
+const MAX_APPROXIMATE_TOKEN_COUNT = 2;
+/** Limits on the plain edit distance, which also spare most pairs the slower phonetic distance. */
+const MAX_LENGTH_DIFFERENCE_RATIO = 0.5;
+const MAX_EDIT_RATIO = 0.7;
+
+export function getLanguage(locale: string): Language {
+  return /^en([-_]|$)/i.test(locale) ? ENGLISH : OTHER_LANGUAGE;
+}
+
+/** Lists the phrases that end with `token`, given those that end with the token before it. */
+export function extendPhrases(
+  previousPhrases: readonly Phrase[],
+  token: string,
+  language: Language,
+): Phrase[] {
+  const tokenKey = language.getKey(token);
+  const prefixes = [{ tokens: [], tokenKeys: [] }, ...previousPhrases];
+  return prefixes.slice(0, MAX_PHRASE_TOKEN_COUNT).map((prefix) => {
+    const tokens = [...prefix.tokens, token];
+    const tokenKeys = [...prefix.tokenKeys, tokenKey];
+    return { tokens, tokenKeys, spelling: getSpelling(tokens), key: tokenKeys.join('') };
+  });
+}
+
+/** "a hundred" and "hundred and forty" take the spellings that digits expand to. */
+function getSpelling(tokens: readonly string[]): string {
   return tokens
-    .slice(-MAX_PHRASE_LENGTH)
-    .map((_, index) => createPhrase(tokens.slice(-index - 1), isEnglish));
+    .join('')
+    .replace(/^a(?=hundred|thousand|million)/, 'one')
+    .replace(/^(hundred|thousand|million)and(?=.)/, '$1');
 }
 
-function createPhrase(tokens: readonly string[], isEnglish: boolean): Phrase {
-  if (!isEnglish) return { tokens, spelling: tokens.join(''), phoneticKey: '' };
-  const spelling = tokens
-    .join(' ')
-    .replace(/^a (hundred|thousand|million)/, 'one $1')
-    .replace(/^(hundred|thousand|million) and /, '$1 ')
-    .replaceAll(' ', '');
-  return { tokens, spelling, phoneticKey: doubleMetaphone(spelling)[0] };
+/** Returns 1 for equal phrases, less for phrases that sound alike, and 0 for a mismatch. */
+export function getSimilarity(target: Phrase, spoken: Phrase, language: Language): number {
+  const targetCount = target.tokens.length;
+  const spokenCount = spoken.tokens.length;
+  const isSingleToken = targetCount === 1 && spokenCount === 1;
+  if (target.spelling === spoken.spelling) {
+    const isSplitAlike = targetCount === spokenCount && target.tokens[0] === spoken.tokens[0];
+    // Phrases that are split alike already match token by token.
+    return isSingleToken || !isSplitAlike ? 1 : 0;
+  }
+  if (targetCount > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
+  if (spokenCount > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
+  if (isSingleToken && isMaskOf(spoken.spelling, target.spelling)) return 1;
+
+  const length = Math.max(target.key.length, spoken.key.length);
+  const lengthDifference = Math.abs(target.key.length - spoken.key.length);
+  if (lengthDifference > length * MAX_LENGTH_DIFFERENCE_RATIO) return 0;
+  if (distance(target.key, spoken.key) > length * MAX_EDIT_RATIO) return 0;
+
+  const keyDistance = language.getDistance(target.key, spoken.key);
+  const similarity = (length - keyDistance) / length;
+  if (isSingleToken) return similarity >= language.minTokenSimilarity ? similarity : 0;
+  if (similarity < language.minPhraseSimilarity) return 0;
+  return isExplainedByOneToken(target, spoken, keyDistance, language) ? 0 : similarity;
 }
 
-/** Returns 1 for equal spellings, less for phrases that sound alike, and 0 for a mismatch. */
-export function getSimilarity(target: Phrase, spoken: Phrase): number {
-  if (target.spelling === spoken.spelling) return 1;
-  if (target.tokens.length + spoken.tokens.length > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
-  const editCount = distance(target.spelling, spoken.spelling);
-  const similarity = 1 - editCount / Math.max(target.spelling.length, spoken.spelling.length);
-  if (similarity < MIN_SIMILARITY_WITH_EQUAL_KEY) return 0;
-  if (similarity < getMinSimilarity(target.phoneticKey, spoken.phoneticKey)) return 0;
-  if (hasRedundantToken(target, spoken, editCount)) return 0;
-  if (hasRedundantToken(spoken, target, editCount)) return 0;
-  return similarity;
+/** Android writes a word that it considers offensive as its first letter and asterisks. */
+function isMaskOf(spoken: string, target: string): boolean {
+  return spoken[1] === '*' && spoken[0] === target[0] && spoken.length === target.length;
 }
 
-function getMinSimilarity(targetKey: string, spokenKey: string): number {
-  if (targetKey === '' || spokenKey === '') return MIN_SIMILARITY;
-  if (targetKey === spokenKey) return MIN_SIMILARITY_WITH_EQUAL_KEY;
-  return distance(targetKey, spokenKey) === 1 ? MIN_SIMILARITY_WITH_NEAR_KEY : MIN_SIMILARITY;
-}
-
-/** "my shepherd" resembles "shepherd", but its "my" was not spoken. */
-function hasRedundantToken(phrase: Phrase, other: Phrase, editCount: number): boolean {
+/** "my shepherd" resembles "shepherd" and "the shepherd", but its "my" was not spoken. */
+function isExplainedByOneToken(
+  target: Phrase,
+  spoken: Phrase,
+  keyDistance: number,
+  language: Language,
+): boolean {
+  if (target.tokenKeys.some((tokenKey) => spoken.tokenKeys.includes(tokenKey))) return true;
   return (
-    phrase.tokens.length > 1 &&
-    phrase.tokens.some((token) => distance(token, other.spelling) <= editCount)
+    target.tokenKeys.some((tokenKey) => language.getDistance(tokenKey, spoken.key) < keyDistance) ||
+    spoken.tokenKeys.some((tokenKey) => language.getDistance(target.key, tokenKey) < keyDistance)
   );
 }

@@ -1,15 +1,20 @@
-import {
-  type Alignment,
-  type AlignmentState,
-  hasReachedThreshold,
-  listPrefixes,
-} from './alignment';
-import type { Target } from './target';
+import { type Alignment, hasReachedThreshold, listPrefixes } from './alignment';
+import type { AlignmentState } from './alignment-state';
+import type { Segment, Target } from './target';
 
 export type RecitationStatus = 'inProgress' | 'thresholdReached' | 'complete';
 
+interface SegmentProgress {
+  segment: Segment;
+  /** The estimated number of required tokens of the text that the reader has passed. */
+  readerPosition: number;
+  matchCount: number;
+}
+
 /** A recognizer drops up to this many consecutive words of a faithful reading. */
 const MAX_DROPPED_TOKEN_COUNT = 2;
+/** More consecutive unmatched tokens than this are speech other than the segment. */
+const MAX_MISRECOGNIZED_TOKEN_COUNT = 4;
 
 export function getStatus(target: Target, best: Alignment, isFinal: boolean): RecitationStatus {
   const { segment, positionRange } = best.match;
@@ -38,7 +43,8 @@ function endsWithSkip({ match, previous }: Alignment): boolean {
   if (previous === null) return false;
   const skippedCount = match.positionRange.start - previous.match.positionRange.end;
   const extraCount = match.spokenRange.start - previous.match.spokenRange.end;
-  return skippedCount - extraCount > MAX_DROPPED_TOKEN_COUNT;
+  const toleratedCount = match.similarity === 1 ? MAX_DROPPED_TOKEN_COUNT : 0;
+  return skippedCount > 0 && Math.abs(skippedCount - extraCount) > toleratedCount;
 }
 
 function joinTokens({ tokens }: Target, start: number, end: number): string {
@@ -46,45 +52,31 @@ function joinTokens({ tokens }: Target, start: number, end: number): string {
   return ` ${tokenTexts.join(' ')} `;
 }
 
-/** Each token spoken since the last match is taken as a misrecognized token of the text. */
-export function hasEndedBelowThreshold({ current, best, spokenCount }: AlignmentState): boolean {
-  if (hasReachedThreshold(best)) return false;
-  const { segment, positionRange, spokenRange } = current.match;
+/** Counts each token spoken since the last match as a misrecognized token of the text. */
+export function getSegmentProgress(
+  target: Target,
+  alignment: Alignment,
+  spokenCount: number,
+): SegmentProgress {
+  const { segment, positionRange, spokenRange } = alignment.match;
   const readerPosition = positionRange.end + spokenCount - spokenRange.end;
+  const nextSegment = target.segments[segment.index + 1];
+  return nextSegment && hasReachedThreshold(alignment) && readerPosition >= segment.endPosition
+    ? { segment: nextSegment, readerPosition, matchCount: 0 }
+    : { segment, readerPosition, matchCount: alignment.segmentMatchCount };
+}
+
+export function isRepeatNeeded(target: Target, state: AlignmentState): boolean {
+  const { best, current, spokenCount } = state;
+  const isReadingAgain =
+    spokenCount - current.match.spokenRange.end <= MAX_MISRECOGNIZED_TOKEN_COUNT &&
+    !hasEndedBelowThreshold(getSegmentProgress(target, current, spokenCount));
+  return hasEndedBelowThreshold(getSegmentProgress(target, best, spokenCount)) && !isReadingAgain;
+}
+
+function hasEndedBelowThreshold({ segment, readerPosition, matchCount }: SegmentProgress): boolean {
   const remainingCount = Math.max(0, segment.endPosition - readerPosition);
   return (
-    remainingCount <= MAX_DROPPED_TOKEN_COUNT &&
-    current.segmentMatchCount + remainingCount < segment.minMatchCount
+    remainingCount <= MAX_DROPPED_TOKEN_COUNT && matchCount + remainingCount < segment.minMatchCount
   );
-}
-
-/**
- * Returns the indexes of the words that `next` matches, given those of `previous`. Only the matches
- * after their common prefix are visited, so the cost does not grow with the text.
- */
-export function updateMatchedWordIndexes(
-  target: Target,
-  wordIndexes: readonly number[],
-  previous: Alignment,
-  next: Alignment,
-): readonly number[] {
-  if (next === previous) return wordIndexes;
-  const commonEnd = findCommonPrefix(previous, next).match.tokenRange.end;
-  const lastCommonWordIndex = target.tokens[commonEnd - 1]?.wordIndex ?? -1;
-  const addedWordIndexes = listPrefixes(next, commonEnd)
-    .reverse()
-    .flatMap(({ match }) => target.tokens.slice(match.tokenRange.start, match.tokenRange.end))
-    .map((token) => token.wordIndex)
-    .filter((wordIndex) => wordIndex > lastCommonWordIndex);
-  const commonCount = wordIndexes.findLastIndex((index) => index <= lastCommonWordIndex) + 1;
-  return wordIndexes.slice(0, commonCount).concat([...new Set(addedWordIndexes)]);
-}
-
-function findCommonPrefix(first: Alignment, second: Alignment): Alignment {
-  let [left, right] = [first, second];
-  while (left !== right) {
-    if (left.match.tokenRange.end > right.match.tokenRange.end) left = left.previous ?? right;
-    else right = right.previous ?? left;
-  }
-  return left;
 }

@@ -1,10 +1,6 @@
-import { type AlignmentState, alignToken, createAlignmentState } from './alignment';
-import {
-  getStatus,
-  hasEndedBelowThreshold,
-  type RecitationStatus,
-  updateMatchedWordIndexes,
-} from './progress';
+import { type AlignmentState, alignToken, createAlignmentState } from './alignment-state';
+import { updateMatchedWordIndexes } from './highlights';
+import { getSegmentProgress, getStatus, isRepeatNeeded, type RecitationStatus } from './progress';
 import { createTarget, type RecitationOptions, type Target } from './target';
 import { tokenizeWord } from './tokens';
 import {
@@ -89,9 +85,9 @@ export function applyRecognitionResult(
       previousState.best,
       state.best,
     ),
-    segmentWordRange: state.best.match.segment.wordRange,
+    segmentWordRange: getSegmentProgress(target, state.best, state.spokenCount).segment.wordRange,
     nextWordIndex: lastSpokenToken ? lastSpokenToken.wordIndex + 1 : 0,
-    needsRepeat: status === 'inProgress' && hasEndedBelowThreshold(state),
+    needsRepeat: status === 'inProgress' && isRepeatNeeded(target, state),
     heardWordCount: recitation.heardWordCount + Math.max(0, addedWords.length - removedWordCount),
     utterance,
     history,
@@ -109,7 +105,7 @@ function reviseHistory(
   let state = states.at(-1);
   if (!state) return states;
   for (const word of addedWords.slice(removedWordCount - rewindCount)) {
-    for (const token of tokenizeWord(word, target.isEnglish)) {
+    for (const token of tokenizeWord(word, target.language.isEnglish)) {
       state = alignToken(target, state, token);
     }
     states.push(state);

@@ -1,7 +1,7 @@
 import type { Strictness } from '../settings/settings';
-import { listTrailingPhrases, type Phrase } from './phrases';
+import { extendPhrases, getLanguage, type Language, type Phrase } from './phrases';
 import { splitSegments } from './segments';
-import { tokenizeWord } from './tokens';
+import { tokenizeText } from './text-tokens';
 import { type IndexRange, splitWords } from './words';
 
 export interface RecitationOptions {
@@ -32,24 +32,18 @@ export interface TargetToken {
 
 /** The text to recite, prepared once for the alignment. */
 export interface Target {
-  isEnglish: boolean;
+  language: Language;
   words: readonly IndexRange[];
   tokens: readonly TargetToken[];
   segments: readonly Segment[];
 }
 
-interface WordToken {
-  text: string;
-  wordIndex: number;
-  isOptional: boolean;
-}
-
 const THRESHOLD_PERCENTAGES: Record<Strictness, number> = { standard: 80, relaxed: 65 };
 
 export function createTarget(text: string, { strictness, locale }: RecitationOptions): Target {
-  const isEnglish = /^en([-_]|$)/i.test(locale);
+  const language = getLanguage(locale);
   const words = splitWords(text);
-  const tokensByWord = tokenizeText(text, words, isEnglish);
+  const tokensByWord = tokenizeText(text, words, language.isEnglish);
   const tokens: TargetToken[] = [];
   const segments: Segment[] = [];
   let position = 0;
@@ -65,44 +59,12 @@ export function createTarget(text: string, { strictness, locale }: RecitationOpt
       minMatchCount: Math.ceil((requiredCount * THRESHOLD_PERCENTAGES[strictness]) / 100),
     };
     segments.push(segment);
-    const tokenTexts: string[] = [];
+    let phrases: Phrase[] = [];
     for (const { text: tokenText, wordIndex, isOptional } of wordTokens) {
       if (!isOptional) position += 1;
-      tokenTexts.push(tokenText);
-      const phrases = listTrailingPhrases(tokenTexts, isEnglish);
+      phrases = extendPhrases(phrases, tokenText, language);
       tokens.push({ text: tokenText, index: tokens.length, wordIndex, position, segment, phrases });
     }
   }
-  return { isEnglish, words, tokens, segments };
-}
-
-/** "[16]", "(16)" or "¹⁶". */
-const MARKED_VERSE_NUMBER = /^(?:[[(]\d{1,3}[\])]|[⁰¹²³⁴-⁹]+)/;
-/** "16", "3:16" or the start of "16For", and not that of "144,000" or "16th". */
-const PLAIN_VERSE_NUMBER = /^\d{1,3}(?::\d{1,3})?(?![,.]?\d|(?:st|nd|rd|th)\b)/;
-const VERSE_BOUNDARY = /^\s*$|\n|[.!?,;:—’”'")。]\s*$/;
-
-function tokenizeText(
-  text: string,
-  words: readonly IndexRange[],
-  isEnglish: boolean,
-): WordToken[][] {
-  const tokensByWord = words.map(({ start, end }, wordIndex) => {
-    const word = text.slice(start, end);
-    const precedingText = text.slice(words[wordIndex - 1]?.start, start);
-    const verseNumber = findVerseNumber(word, precedingText);
-    const optionalCount = verseNumber ? tokenizeWord(verseNumber, isEnglish).length : 0;
-    return tokenizeWord(word, isEnglish).map((token, index) => ({
-      text: token,
-      wordIndex,
-      isOptional: index < optionalCount || token === 'selah',
-    }));
-  });
-  if (tokensByWord.flat().some((token) => !token.isOptional)) return tokensByWord;
-  return tokensByWord.map((tokens) => tokens.map((token) => ({ ...token, isOptional: false })));
-}
-
-function findVerseNumber(word: string, precedingText: string): string | undefined {
-  const plainNumber = VERSE_BOUNDARY.test(precedingText) ? PLAIN_VERSE_NUMBER.exec(word) : null;
-  return (plainNumber ?? MARKED_VERSE_NUMBER.exec(word))?.[0];
+  return { language, words, tokens, segments };
 }

@@ -6,7 +6,8 @@ const ACCENTS = /(?<!n)\u0303|(?<!и)\u0306|[\u0300-\u0302\u0304\u0305\u0307-\u0
 /** Prayer books print Hebrew and Arabic vowel points, and recognizers omit them. */
 const VOWEL_POINTS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u0652\u0670]/g;
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
-const KEYCAP_EMOJI = /\d\ufe0f?\u20e3/g;
+/** Compatibility normalization would turn some emoji into letters or digits. */
+const EMOJI = /\p{Extended_Pictographic}|\d\ufe0f?\u20e3/gu;
 const THOUSANDS_SEPARATORS = /(?<=\d)[,.](?=\d{3}(?!\d))/g;
 /** A recognizer can write a spoken "three" as "3:00". */
 const ZERO_MINUTES = /(?<=\d):00/g;
@@ -40,7 +41,7 @@ export function tokenizeWord(word: string, isEnglish: boolean): string[] {
 function normalizeCharacters(word: string): string {
   return word
     .replace(APOSTROPHES, "'")
-    .replace(KEYCAP_EMOJI, '')
+    .replace(EMOJI, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')

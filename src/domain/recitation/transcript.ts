@@ -23,8 +23,9 @@ interface TranscriptEdit {
 
 export const EMPTY_UTTERANCE: Utterance = { text: '', words: [] };
 
-const MIN_RESTART_DROPPED_WORD_COUNT = 2;
+const MAX_RESTART_LENGTH_RATIO = 0.5;
 const COMPARED_PREFIX_LENGTH = 60;
+const MAX_REVISION_EDIT_RATIO = 0.5;
 const MAX_REVISION_EDIT_COUNT = 12;
 
 /** Converts a result of any platform's recognizer to an edit of the spoken words. */
@@ -53,25 +54,28 @@ export function getTranscriptEdit(previous: Utterance, result: RecognitionResult
  * revision keeps most of the length and begins with similar text.
  */
 export function isUtteranceRestart(previous: Utterance, next: Utterance): boolean {
-  const isMuchShorter =
-    previous.words.length - next.words.length >= MIN_RESTART_DROPPED_WORD_COUNT &&
-    next.text.length <= previous.text.length / 2;
-  if (isMuchShorter) return true;
+  const isLastWordRetracted =
+    next.words.length === previous.words.length - 1 && previous.text.startsWith(next.text);
+  if (isLastWordRetracted) return false;
+  if (next.text.length <= previous.text.length * MAX_RESTART_LENGTH_RATIO) return true;
 
   const previousPrefix = previous.text.slice(0, COMPARED_PREFIX_LENGTH).toLowerCase();
   const nextPrefix = next.text.slice(0, COMPARED_PREFIX_LENGTH).toLowerCase();
-  if (` ${nextPrefix} `.includes(` ${previousPrefix} `)) return false;
+  const isPreviousRetained = ` ${nextPrefix} `.includes(` ${previousPrefix} `);
+  if (isPreviousRetained) return false;
 
   const length = Math.min(previousPrefix.length, nextPrefix.length);
   const editCount = distance(previousPrefix.slice(0, length), nextPrefix.slice(0, length));
-  return editCount > Math.min(length / 2, MAX_REVISION_EDIT_COUNT);
+  return editCount > Math.min(length * MAX_REVISION_EDIT_RATIO, MAX_REVISION_EDIT_COUNT);
 }
 
 /** Searches from the end, where revisions occur, so that a long utterance is not split again. */
 function listUnchangedWords(previous: Utterance, text: string): readonly IndexRange[] {
-  // The character after a word is compared too, because "for" can grow into "forever".
   const lastIndex = previous.words.findLastIndex(
-    ({ end }) => text.slice(0, end + 1) === previous.text.slice(0, end + 1),
+    ({ end }) =>
+      // The character after the word matters too, because "for" can grow into "forever".
+      (text[end] ?? ' ') === (previous.text[end] ?? ' ') &&
+      text.slice(0, end) === previous.text.slice(0, end),
   );
   return previous.words.slice(0, lastIndex + 1);
 }
