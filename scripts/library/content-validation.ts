@@ -6,7 +6,7 @@ import {
 } from '../../src/domain/scripture/passage-id';
 import { getVerseKey, type Verse } from '../../src/domain/scripture/verse';
 import { joinLines } from '../../src/domain/text/prayer-text';
-import type { LibraryContent } from './library-content';
+import { listWellKnownPassages, type LibraryContent } from './library-content';
 
 /** Checks the committed data against the source text. An error contains only ids, never text. */
 export function validateContent(content: LibraryContent, fallbackVerses: readonly Verse[]): void {
@@ -23,7 +23,7 @@ export function validateContent(content: LibraryContent, fallbackVerses: readonl
     );
   }
 
-  const absentIds = content.curatedPassages
+  const absentIds = [...content.curatedPassages, ...listWellKnownPassages()]
     .filter(({ range }) => {
       const { startKey, endKey } = getVerseKeyRange(range);
       return !textsByKey.has(startKey) || !textsByKey.has(endKey);
@@ -31,7 +31,7 @@ export function validateContent(content: LibraryContent, fallbackVerses: readonl
     .map(({ range }) => formatPassageId(range));
   if (absentIds.length > 0) {
     throw new Error(
-      `The source lacks these ids of data/curated-passages.json: ${absentIds.join(', ')}`,
+      `The source lacks these passage ids of the files in data/: ${absentIds.join(', ')}`,
     );
   }
 }

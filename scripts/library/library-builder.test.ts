@@ -7,21 +7,25 @@ import { isWholeBibleIncluded, listCuratedPassages } from '../../src/services/sc
 import { FakeDatabaseStorage } from '../../test/fakes/fake-database-storage';
 import { writeUsfmSource } from '../../test/usfm-source';
 import { buildLibrary } from './library-builder';
-import { createWholeBibleContent } from './library-content';
+import { createWholeBibleContent, listWellKnownPassages } from './library-content';
 
 let temporaryDirectory;
 let options;
 
-/** Returns the fallback verses of a book, and invented text for its other curated passages. */
+const LABELLED_PASSAGES = [
+  ...createWholeBibleContent([]).curatedPassages,
+  ...listWellKnownPassages(),
+];
+
+/** Returns the fallback verses of a book, and invented text for its other labelled passages. */
 function createBookText(bookCode: string) {
-  const sections = createWholeBibleContent([])
-    .curatedPassages.filter(({ range }) => range.bookCode === bookCode)
-    .flatMap(({ range: { chapter, verseStart, verseEnd } }) =>
+  const sections = LABELLED_PASSAGES.filter(({ range }) => range.bookCode === bookCode).flatMap(
+    ({ range: { chapter, verseStart, verseEnd } }) =>
       [verseStart, verseEnd].map((verse) => {
         const record = fallbackRecords.find(({ id }) => id === `${bookCode}-${chapter}-${verse}`);
         return `\\c ${chapter}\n\\p \\v ${verse} ${record?.text ?? 'He baked.'}\n`;
       }),
-    );
+  );
   return [...new Set(sections)].join('');
 }
 

@@ -6,9 +6,16 @@ import {
   getVerseKeyRange,
   parsePassageId,
 } from '../../src/domain/scripture/passage-id';
-import { createWholeBibleContent } from './library-content';
+import { createWholeBibleContent, listWellKnownPassages } from './library-content';
 
 const { curatedPassages } = createWholeBibleContent([]);
+
+function listOverlappingKeyRanges(passages) {
+  const keyRanges = passages
+    .map(({ range }) => getVerseKeyRange(range))
+    .sort((first, second) => first.startKey - second.startKey);
+  return keyRanges.slice(1).filter(({ startKey }, index) => startKey <= keyRanges[index].endKey);
+}
 
 describe('the fallback verses', () => {
   test('begin with Psalm 118:24', () => {
@@ -57,12 +64,16 @@ describe.each(COLLECTIONS)('the $tag collection', ({ tag }) => {
   });
 
   test('has no overlapping passages', () => {
-    const keyRanges = passages
-      .map(({ range }) => getVerseKeyRange(range))
-      .sort((first, second) => first.startKey - second.startKey);
+    expect(listOverlappingKeyRanges(passages)).toEqual([]);
+  });
+});
 
-    expect(
-      keyRanges.slice(1).filter(({ startKey }, index) => startKey <= keyRanges[index].endKey),
-    ).toEqual([]);
+describe('the well-known passages', () => {
+  test('use only the tiers 1 to 3', () => {
+    expect(new Set(listWellKnownPassages().map(({ tier }) => tier))).toEqual(new Set([1, 2, 3]));
+  });
+
+  test('do not overlap', () => {
+    expect(listOverlappingKeyRanges(listWellKnownPassages())).toEqual([]);
   });
 });

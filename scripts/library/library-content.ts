@@ -1,8 +1,10 @@
 import tagsByPassageId from '../../data/curated-passages.json';
 import fallbackRecords from '../../data/fallback-verses.json';
+import tiersByPassageId from '../../data/well-known-passages.json';
 import type { CuratedPassage } from '../../src/database/library/curation-repository';
 import { parsePassageId, type PassageRange } from '../../src/domain/scripture/passage-id';
 import type { Verse } from '../../src/domain/scripture/verse';
+import type { WellKnownPassage } from '../../src/domain/search/prominence';
 
 export interface LibraryContent {
   includesWholeBible: boolean;
@@ -31,6 +33,10 @@ export function createWholeBibleContent(verses: readonly Verse[]): LibraryConten
       })),
     ],
   };
+}
+
+export function listWellKnownPassages(): WellKnownPassage[] {
+  return Object.entries(tiersByPassageId).map(([id, tier]) => ({ range: getRange(id), tier }));
 }
 
 function createFallbackVerse(id: string, text: string): Verse {

@@ -8,13 +8,15 @@ import { rankByProminence } from '../../src/domain/search/prominence';
 import type { VocabularyWord } from '../../src/domain/search/vocabulary';
 import { splitWords } from '../../src/domain/search/words';
 import { joinLines } from '../../src/domain/text/prayer-text';
+import { listWellKnownPassages } from './library-content';
 
 /** Indexes the verses of a library that already has its verses and curated passages. */
 export async function createSearchIndex(executor: SqlExecutor): Promise<void> {
   const curatedIds = await listCuratedPassageIds(executor);
   const curatedRanges = curatedIds.flatMap((id) => parsePassageId(id) ?? []);
+  const allVerses = await listAllVerses(executor);
 
-  const verses = rankByProminence(await listAllVerses(executor), curatedRanges).map(
+  const verses = rankByProminence(allVerses, curatedRanges, listWellKnownPassages()).map(
     ({ verse, prominence }) => ({
       verseKey: getVerseKey(verse),
       prominence,

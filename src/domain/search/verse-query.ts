@@ -2,7 +2,7 @@ import { formatAnyWord, formatConjunction, formatPhrase } from './fts-expression
 import { isStopWord } from './stop-words';
 import type { VerseTerm } from './verse-terms';
 
-/** Covers the curated verses and their best-known chapters. */
+/** Covers the curated and the well-known verses. */
 const PROMINENT_VERSE_COUNT = 1500;
 /** A word in more verses than this is counted in only about this many, the most prominent. */
 const MAX_MATCHES_PER_WORD = 2000;

@@ -12,7 +12,7 @@ const MIN_RELATIVE_SCORE = 0.5;
 export interface IndexedVerse {
   verseKey: number;
   text: string;
-  /** From 0 for an obscure verse to 1 for the best-known curated verse. */
+  /** From 0 for an obscure verse to 1 for the best-known verse. */
   prominence: number;
 }
 

@@ -51,20 +51,26 @@ describe('word matching', () => {
 describe('ranking', () => {
   const dependencies = createInventedLibrary(
     {
-      'GEN-1-1': 'The warm bread is gone.',
+      'GEN-10-1': 'The warm bread is gone.',
       'EXO-1-1': 'She sold warm bread and honey.',
-      'PSA-1-1': 'The bread is warm.',
-      'JHN-1-1': 'We ate warm bread.',
+      'PSA-3-1': 'The bread is warm.',
+      'JHN-2-1': 'We ate warm bread.',
     },
-    ['PSA-1-1', 'JHN-1-1'],
+    ['PSA-3-1', 'JHN-2-1'],
   );
 
   test('ranks a curated verse above an obscure one', async () => {
-    expect((await listHitIds('warm bread', dependencies))[0]).toBe('JHN-1-1');
+    expect((await listHitIds('warm bread', dependencies))[0]).toBe('JHN-2-1');
+  });
+
+  test('ranks a well-known verse above an obscure one', async () => {
+    const install = createInventedLibrary({ 'GEN-10-1': 'One oven.', 'MAT-18-20': 'One oven.' });
+
+    expect(await listHitIds('one oven', install)).toEqual(['MAT-18-20', 'GEN-10-1']);
   });
 
   test('ranks every exact phrase above a curated verse with the same words', async () => {
-    expect((await listHitIds('warm bread', dependencies)).indexOf('PSA-1-1')).toBe(3);
+    expect((await listHitIds('warm bread', dependencies)).indexOf('PSA-3-1')).toBe(3);
   });
 
   test('ranks the verse with the most words first', async () => {
@@ -72,7 +78,7 @@ describe('ranking', () => {
   });
 
   test.each(['"warm bread"', '“warm bread”'])('requires the quoted phrase %s', async (query) => {
-    expect(await listHitIds(query, dependencies)).toEqual(['JHN-1-1', 'GEN-1-1', 'EXO-1-1']);
+    expect(await listHitIds(query, dependencies)).toEqual(['JHN-2-1', 'GEN-10-1', 'EXO-1-1']);
   });
 
   test('ranks by the words outside a quoted phrase', async () => {
