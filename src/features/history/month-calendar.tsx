@@ -1,0 +1,140 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
+import { formatCalendarDate } from '../shared/date-format';
+import { getWeekdayName, listWeekdays } from '../shared/time-format';
+import { useRegionalPreferences } from '../shared/use-regional-preferences';
+import { CalendarDay } from './calendar-day';
+import { addMonths, listWeeks, type MonthRange } from './calendar-months';
+import { MonthSheet } from './month-sheet';
+
+interface MonthHeaderProps {
+  month: string;
+  range: MonthRange;
+  onSelectMonth: (month: string) => void;
+}
+
+interface MonthCalendarProps extends MonthHeaderProps {
+  completedDates: readonly string[];
+  selectedDate: string | undefined;
+  currentDate: string;
+  onSelectDate: (date: string) => void;
+}
+
+export function MonthCalendar({
+  completedDates,
+  selectedDate,
+  currentDate,
+  onSelectDate,
+  ...headerProps
+}: MonthCalendarProps): ReactElement {
+  const { firstWeekday } = useRegionalPreferences();
+
+  return (
+    <Card>
+      <View style={styles.calendar}>
+        <MonthHeader {...headerProps} />
+        {/* Each day's label names its weekday. */}
+        <View aria-hidden style={styles.row}>
+          {listWeekdays(firstWeekday).map((weekday) => (
+            <Text
+              key={weekday}
+              variant="label"
+              color="textMuted"
+              isCentered
+              maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+              style={styles.weekday}
+            >
+              {getWeekdayName(weekday).charAt(0)}
+            </Text>
+          ))}
+        </View>
+        {listWeeks(headerProps.month, firstWeekday).map((dates, weekIndex) => (
+          <View key={weekIndex} style={styles.row}>
+            {dates.map((date, columnIndex) =>
+              date === null ? (
+                <View key={columnIndex} style={styles.emptyCell} />
+              ) : (
+                <CalendarDay
+                  key={columnIndex}
+                  date={date}
+                  hasCompletedSession={completedDates.includes(date)}
+                  isSelected={date === selectedDate}
+                  isToday={date === currentDate}
+                  onSelect={onSelectDate}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function MonthHeader({ month, range, onSelectMonth }: MonthHeaderProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = formatCalendarDate(month, 'monthAndYear');
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="button"
+        aria-label={`${title}, choose a month`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.titleButton}
+      >
+        <Text variant="section" maxFontSizeMultiplier={CELL_MAX_FONT_SCALE} style={styles.title}>
+          {title}
+        </Text>
+        <Icon icon={ChevronDown} color="accent" size={18} />
+      </Touchable>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous month"
+        isDisabled={month === range.firstMonth}
+        onPress={() => onSelectMonth(addMonths(month, -1))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next month"
+        isDisabled={month === range.lastMonth}
+        onPress={() => onSelectMonth(addMonths(month, 1))}
+      />
+      {isSheetOpen && (
+        <MonthSheet
+          selectedMonth={month}
+          range={range}
+          onSelect={onSelectMonth}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { padding: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  titleButton: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.md,
+  },
+  title: { flexShrink: 1, paddingTop: SPACING.xs },
+  weekday: { flex: 1, letterSpacing: 0, paddingVertical: SPACING.sm },
+  emptyCell: { flex: 1 },
+});
