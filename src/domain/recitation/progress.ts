@@ -76,6 +76,7 @@ export function isRepeatNeeded(target: Target, state: AlignmentState): boolean {
 
 function hasEndedBelowThreshold({ segment, readerPosition, matchCount }: SegmentProgress): boolean {
   const remainingCount = Math.max(0, segment.endPosition - readerPosition);
+  if (matchCount === 0) return remainingCount === 0;
   return (
     remainingCount <= MAX_DROPPED_TOKEN_COUNT && matchCount + remainingCount < segment.minMatchCount
   );

@@ -11,11 +11,13 @@ interface WordToken {
 const MARKED_VERSE_NUMBER = /^(?:[[(]\d{1,3}[\])]|[⁰¹²³⁴-⁹]+)/;
 /** "16", "3:16" or the start of "16For", and not that of "144,000" or "16th". */
 const PLAIN_VERSE_NUMBER = /^\d{1,3}(?::\d{1,3})?(?![,.]?\d|(?:st|nd|rd|th)\b)/;
-const VERSE_BOUNDARY = /^\s*$|\n|[.!?,;:—’”'")。]\s*$/;
+const VERSE_END = /^\s*$|\n|[.!?,;:—’”'")。，；।]\s*$/;
+const CAPITALIZED_VERSE_START = /^\d+\s*[“‘"']?\p{Lu}\p{Ll}/u;
+const ARTICLE_OF_NUMBER = /^\W?a[\s-]+(?:hundred|thousand|million)/i;
 
 /**
- * Returns the tokens of each of `words`. "Selah" and verse numbers are optional, unless the text has
- * nothing else.
+ * Returns the tokens of each of `words`. "Selah" and verse numbers are optional, unless the text
+ * has nothing else.
  */
 export function tokenizeText(
   text: string,
@@ -23,10 +25,11 @@ export function tokenizeText(
   isEnglish: boolean,
 ): WordToken[][] {
   const tokensByWord = words.map(({ start, end }, wordIndex) => {
-    const word = text.slice(start, end);
-    const precedingText = text.slice(words[wordIndex - 1]?.start, start);
-    const verseNumber = findVerseNumber(word, precedingText);
+    const textBeforeWord = text.slice(words[wordIndex - 1]?.start, start);
+    const wordAndNextWord = text.slice(start, words[wordIndex + 1]?.end);
+    const verseNumber = findVerseNumber(textBeforeWord, wordAndNextWord);
     const optionalCount = verseNumber ? tokenizeWord(verseNumber, isEnglish).length : 0;
+    const word = ARTICLE_OF_NUMBER.test(wordAndNextWord) ? 'one' : text.slice(start, end);
     return tokenizeWord(word, isEnglish).map((token, index) => ({
       text: token,
       wordIndex,
@@ -37,7 +40,10 @@ export function tokenizeText(
   return tokensByWord.map((tokens) => tokens.map((token) => ({ ...token, isOptional: false })));
 }
 
-function findVerseNumber(word: string, precedingText: string): string | undefined {
-  const plainNumber = VERSE_BOUNDARY.test(precedingText) ? PLAIN_VERSE_NUMBER.exec(word) : null;
-  return (plainNumber ?? MARKED_VERSE_NUMBER.exec(word))?.[0];
+function findVerseNumber(textBeforeWord: string, wordAndNextWord: string): string | undefined {
+  const plainNumber = PLAIN_VERSE_NUMBER.exec(wordAndNextWord)?.[0];
+  if (plainNumber === undefined) return MARKED_VERSE_NUMBER.exec(wordAndNextWord)?.[0];
+  const isBetweenVerses =
+    VERSE_END.test(textBeforeWord) || CAPITALIZED_VERSE_START.test(wordAndNextWord);
+  return isBetweenVerses ? plainNumber : undefined;
 }
