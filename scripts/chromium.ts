@@ -2,7 +2,13 @@ import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is first because it opens a page in about half the time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromiumOnPath(): string | undefined {
   return (process.env.PATH ?? '')

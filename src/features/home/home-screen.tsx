@@ -38,7 +38,12 @@ export function HomeScreen(): ReactElement {
   return (
     <SkyScrollView phase={skyPhase} bottomColor={colors.background}>
       <HomeHeader overview={overview} skyPhase={skyPhase} currentTime={currentTime} />
-      <View style={[styles.panel, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.border}` },
+        ]}
+      >
         <View style={styles.column}>
           {overview.pause && <PauseBanner pause={overview.pause} />}
           <NotificationBanner />

@@ -19,12 +19,13 @@ export function LifecycleTasks(): null {
     fileTransfer.deleteTemporaryFiles(),
   );
   const isBackupDue = useBackupStatus().data?.isDue;
-  const currentMinute = useCurrentTime().startOf('minute').toMillis();
+  const currentTime = useCurrentTime();
+  const currentMinute = currentTime.startOf('minute').toMillis();
 
-  useEffect(() => {
-    runLaunchTasks();
-    deleteTemporaryFiles();
-  }, [runLaunchTasks, deleteTemporaryFiles]);
+  useEffect(() => deleteTemporaryFiles(), [deleteTemporaryFiles]);
+
+  // A zone change invalidates every trigger, as a launch may.
+  useEffect(() => runLaunchTasks(), [runLaunchTasks, currentTime.zoneName]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -43,11 +43,14 @@ export const SKY_PALETTES: Record<SkyPhase, SkyPalette> = {
   },
 };
 
-/** The outlines of the hills, from far to near, in a 390 by 120 box. */
+/**
+ * The outlines of the hills, from far to near, in a 390 by 120 box. Only the nearest reaches the
+ * bottom edge, where antialiasing would otherwise show the lighter ones.
+ */
 export const HILL_PATHS = [
-  'M0 3C45 13 92 3 140 4C200 5 238 35 300 35C335 35 360 28 390 24V120H0Z',
-  'M0 46C55 50 105 68 165 66C235 63 290 39 390 39V120H0Z',
-  'M0 89C65 82 115 62 200 61C265 60 325 66 390 67V120H0Z',
+  'M0 3C45 13 92 3 140 4C200 5 238 35 300 35C335 35 360 28 390 24V117H0Z',
+  'M0 46C55 50 105 68 165 66C235 63 290 39 390 39V117H0Z',
+  'M0 89C65 82 115 62 200 61C265 60 325 66 390 67V117H0Z',
   'M0 88C110 94 250 116 390 114V120H0Z',
 ];
 
