@@ -22,7 +22,9 @@ test.each([
   'St. John iii.16',
   'the Gospel of John 3:16',
   '(John 3:16a, NIV)',
-])('reads %j as John 3:16', (query) => {
+  'John ３：１６',
+  '“For God so loved the world” — John 3:16 (KJV)',
+])('parses %j as John 3:16', (query) => {
   expect(listPassageIds(query)).toEqual(['JHN-3-16']);
 });
 
@@ -30,12 +32,13 @@ test.each([
   'John 3:16-18',
   'John 3:16 – 18',
   'John 3 16 18',
+  'John 3:16-8',
   'John 3:16, 17, and 18',
   'John 3:16-3:18',
   'John 3 verses 16 through 18',
   'John 3 v16-v18',
   'John.3.16-John.3.18',
-])('reads %j as one range', (query) => {
+])('parses %j as one range', (query) => {
   expect(listPassageIds(query)).toEqual(['JHN-3-16-18']);
 });
 
@@ -47,7 +50,7 @@ test.each([
   'IIPeter 1:3',
   '2nd Peter 1:3',
   'Second Peter 1:3',
-])('reads the ordinal of %j', (query) => {
+])('parses the ordinal of %j', (query) => {
   expect(listPassageIds(query)).toEqual(['2PE-1-3']);
 });
 
@@ -78,14 +81,11 @@ test.each([
   expect(parseReference(`${name} 1:3`).ranges[0]?.bookCode).toBe(bookCode);
 });
 
-test.each(BOOKS.map((book) => book.code))(
-  'reads back the displayed reference in %s',
-  (bookCode) => {
-    const reference = formatReference({ bookCode, chapter: 1, verseStart: 2, verseEnd: 3 });
+test.each(BOOKS.map((book) => book.code))('parses the displayed reference in %s', (bookCode) => {
+  const reference = formatReference({ bookCode, chapter: 1, verseStart: 2, verseEnd: 3 });
 
-    expect(listPassageIds(reference)).toEqual([`${bookCode}-1-2-3`]);
-  },
-);
+  expect(listPassageIds(reference)).toEqual([`${bookCode}-1-2-3`]);
+});
 
 test.each(['Psalm 23', 'Ps xxiii', 'the 23rd Psalm', 'psalm twenty-three', 'Psalm 23:1ff'])(
   'leaves the end of %j open',
@@ -104,13 +104,13 @@ test.each([
 });
 
 test.each(['Jude 24', 'Jude 1:24', 'Jude v. 24'])(
-  'reads %j as a verse of the only chapter',
+  'parses %j as a verse of the only chapter',
   (query) => {
     expect(listPassageIds(query)).toEqual(['JUD-1-24']);
   },
 );
 
-test('reads the name of a one-chapter book as that chapter', () => {
+test('parses the name of a one-chapter book as that chapter', () => {
   expect(listPassageIds('Philemon')).toEqual(['PHM-1-1-999']);
 });
 
@@ -122,11 +122,15 @@ test('offers both books when the ordinal is missing', () => {
   expect(listPassageIds('Timothy 1:7')).toEqual(['1TI-1-7', '2TI-1-7']);
 });
 
+test('parses a list of references to different books', () => {
+  expect(listPassageIds('John 3:16; I John 4:7-8')).toEqual(['JHN-3-16', '1JN-4-7-8']);
+});
+
 test('keeps verses that are not consecutive separate', () => {
   expect(listPassageIds('John 3:16,18')).toEqual(['JHN-3-16', 'JHN-3-18']);
 });
 
-test.each(['John 3:16-4:2', 'John 3-4', 'John 3-4:2'])('reads the end chapter of %j', (query) => {
+test.each(['John 3:16-4:2', 'John 3-4', 'John 3-4:2'])('parses the end chapter of %j', (query) => {
   expect(parseReference(query).ranges).toMatchObject([{ chapter: 3, endChapter: 4 }]);
 });
 
@@ -148,8 +152,10 @@ test.each([
   'hope 2',
   '40 days',
   'first love',
+  'pray at 3:15',
+  'room j 3:15',
   '3:16',
   '',
-])('does not read %j as a reference', (query) => {
+])('does not parse %j as a reference', (query) => {
   expect(parseReference(query)).toEqual({ bookCodes: [], ranges: [] });
 });

@@ -2,7 +2,7 @@ import type { Book } from '../scripture/books';
 import type { PassageRange } from '../scripture/passage-id';
 import { MAX_VERSE_NUMBER } from '../scripture/verse';
 import { matchBooks, matchBooksApproximately } from './book-matching';
-import { splitReference, type TypedReference } from './reference-syntax';
+import { findCitations, splitReference, type TypedReference } from './reference-syntax';
 import { isStopWord } from './stop-words';
 
 const MIN_BOOK_PREFIX_LENGTH = 3;
@@ -21,15 +21,17 @@ export interface RequestedRange extends PassageRange {
 export interface ParsedReference {
   /** The books that the query names without a chapter. */
   bookCodes: string[];
-  /** Each reading of the query, likeliest first. */
+  /** Each interpretation of the query, likeliest first. */
   ranges: RequestedRange[];
 }
 
 export function parseReference(query: string): ParsedReference {
   const reference = splitReference(query);
-  if (!reference) return { bookCodes: [], ranges: [] };
+  if (!reference) return { bookCodes: [], ranges: findCitations(query).flatMap(parseCitation) };
 
-  const books = /\d/.test(query) ? matchNumberedReference(reference) : matchPlainWords(reference);
+  const books = /\p{Nd}/u.test(query)
+    ? matchNumberedReference(reference)
+    : matchPlainWords(reference);
   if (reference.locator !== '') {
     const ranges = books.flatMap((book) => parseLocator(book, reference.locator));
     return { bookCodes: [], ranges };
@@ -40,6 +42,12 @@ export function parseReference(query: string): ParsedReference {
       .filter((book) => book.chapterCount === 1)
       .map((book) => createChapterRange(book, 1)),
   };
+}
+
+/** Accepts no contraction or misspelling, so that "pray at 3:15" is not Acts 3:15. */
+function parseCitation(citation: TypedReference): RequestedRange[] {
+  if (citation.letters.length === 1 || isStopWord(citation.letters)) return [];
+  return matchBooks(citation).flatMap((book) => parseLocator(book, citation.locator));
 }
 
 function matchNumberedReference(reference: TypedReference): Book[] {
@@ -61,6 +69,7 @@ function matchPlainWords(reference: TypedReference): Book[] {
   return matchBooksApproximately(reference);
 }
 
+/** Parses `23`, `3:16-18,20`, `5-7` or, in a book of one chapter, only verses. */
 function parseLocator(book: Book, locator: string): RequestedRange[] {
   if (book.chapterCount === 1 && !/^\d:/.test(locator)) {
     const ranges = parseVerseList(book, 1, locator);
@@ -104,13 +113,20 @@ function parseVerseList(book: Book, chapter: number, verseList: string): Request
   return ranges;
 }
 
-/** Parses `16`, `16-18` or `16-4:2`. An end before the start is incomplete, and is ignored. */
+/** Parses `16`, `16-18` or `16-4:2`. */
 function parseVerseRange(book: Book, chapter: number, item: string): RequestedRange {
   const [verseStart = 1, ...endNumbers] = item.split(/[:-]/).map(Number);
   const endChapter = Math.max(endNumbers.at(-2) ?? chapter, chapter);
   const typedVerseEnd = endNumbers.at(-1) ?? verseStart;
-  const verseEnd = Math.max(typedVerseEnd, endChapter === chapter ? verseStart : 1);
+  const verseEnd =
+    endChapter === chapter ? expandVerseEnd(verseStart, typedVerseEnd) : Math.max(typedVerseEnd, 1);
   return { bookCode: book.code, chapter, verseStart, endChapter, verseEnd };
+}
+
+/** Reads `38-9` as 38 to 39. Any other end before `verseStart` is incomplete, and is ignored. */
+function expandVerseEnd(verseStart: number, typedVerseEnd: number): number {
+  const omittedTens = typedVerseEnd < 10 ? verseStart - (verseStart % 10) : 0;
+  return Math.max(omittedTens + typedVerseEnd, verseStart);
 }
 
 function createChapterRange(book: Book, chapter: number): RequestedRange {

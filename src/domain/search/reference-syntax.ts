@@ -7,7 +7,6 @@ type Rewrite = readonly [pattern: RegExp, replacement: string];
 /** Separates digits from letters and removes the words that do not affect the passage. */
 const WORD_REWRITES: readonly Rewrite[] = [
   [/[\u2010-\u2015\u2212~]/g, '-'], // any dash
-  [/：/g, ':'], // a CJK keyboard's colon
   [/['’]/g, ''], // roman's
   [/[\s"“”‘()[\]!?_/]+/g, ' '], // (john 3/16)
   [/\b(1)st|\b(2)nd|\b(3)rd/g, '$1$2$3 '], // 1st john
@@ -36,12 +35,16 @@ const SEPARATOR_REWRITES: readonly Rewrite[] = [
   [/(\d)[ .,;]*:[ .:]*|(\d)[ .;]+(?=\d)/g, '$1$2:'], // 3.16, 3 16
   [/[ .]+of\b[ .]*(the)? ?/, 'of$1'], // acts of the apostles
   [/\bsong /, 'song'], // song sol
-  [/([a-z] )[ .]*(?=[a-z])|[ .;]/g, '$1'], // a space stays between words, which no book name has
+  [/([a-z] )[ .]*(?=[a-z])|[ .;]/g, '$1'], // keeps only spaces between words, which REFERENCE_PATTERN rejects
   [/([,-])[:,-]+/g, '$1'], // v16-v18
   [/^[:,-]+|[:,-]+$/g, ''], // john 3:
 ];
 
 const REFERENCE_PATTERN = /^([1-3])?-?([a-z]{1,24})[:,-]*(\d+(?:[:,-]\d+)*)?$/;
+
+/** An optional ordinal, one word, `chapter:verse` and an optional end. */
+const CITATION_PATTERN =
+  /\b(?:[1-3](?:st|nd|rd)? ?|(?:i{1,3}|first|second|third) )?[a-z]+\.? ?\d+:\d+(?:[-–]\d+(?::\d+)?)?/gi;
 
 export interface TypedReference extends TypedBookName {
   /** The chapter and verses, such as `3:16-18,20`; empty when only a book was typed. */
@@ -50,11 +53,20 @@ export interface TypedReference extends TypedBookName {
 
 /** Splits "First Peter ch. 5, v. 7" into 1, `peter` and `5:7`. Returns null for any other shape. */
 export function splitReference(query: string): TypedReference | null {
-  const digitText = convertNumeralsToDigits(applyRewrites(query.toLowerCase(), WORD_REWRITES));
+  // NFKC converts the full-width digits and punctuation of a CJK keyboard.
+  const normalizedText = query.normalize('NFKC').toLowerCase();
+  const digitText = convertNumeralsToDigits(applyRewrites(normalizedText, WORD_REWRITES));
   const compactText = applyRewrites(digitText, SEPARATOR_REWRITES);
 
   const [, ordinal, letters, locator = ''] = REFERENCE_PATTERN.exec(compactText) ?? [];
   return letters ? { ordinal: ordinal ? Number(ordinal) : null, letters, locator } : null;
+}
+
+/** Finds the references within a longer `query`, such as a list or a pasted verse. */
+export function findCitations(query: string): TypedReference[] {
+  return (query.match(CITATION_PATTERN) ?? []).flatMap(
+    (citation) => splitReference(citation) ?? [],
+  );
 }
 
 function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {

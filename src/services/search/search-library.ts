@@ -34,7 +34,7 @@ export async function searchLibrary(
   const references = await searchReferences(libraryDatabase, queryText);
   // "Mark 4" is only a reference, whereas "mark" and "Jude" are also words.
   const isOnlyReference =
-    /\d/.test(queryText) &&
+    /\p{Nd}/u.test(queryText) &&
     (references.passages.length + references.bookCodes.length > 0 || references.problem !== null);
   const hasWords = wordQuery.words.length > 0;
 
