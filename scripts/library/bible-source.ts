@@ -41,8 +41,9 @@ export function selectSourceLocation(
 /** Returns the verified files in canonical order. A URL is downloaded once and then cached. */
 export async function loadSourceFiles(options: SourceOptions): Promise<SourceFile[]> {
   const { sourceLocation, expectedChecksum, cacheDirectory } = options;
-  if (!/^https?:\/\//.test(sourceLocation))
+  if (!/^https?:\/\//.test(sourceLocation)) {
     return readSourceFiles(sourceLocation, expectedChecksum);
+  }
 
   const downloadDirectory = path.join(cacheDirectory, expectedChecksum);
   if (existsSync(downloadDirectory)) return readSourceFiles(downloadDirectory, expectedChecksum);

@@ -5,6 +5,7 @@ import { listAllVerses } from '../../src/database/library/verse-repository';
 import { parsePassageId } from '../../src/domain/scripture/passage-id';
 import { getVerseKey } from '../../src/domain/scripture/verse';
 import { rankByProminence } from '../../src/domain/search/prominence';
+import { createSectionsByFirstVerse } from '../../src/domain/search/sections';
 import type { VocabularyWord } from '../../src/domain/search/vocabulary';
 import { splitWords } from '../../src/domain/search/words';
 import { joinLines } from '../../src/domain/text/prayer-text';
@@ -15,15 +16,17 @@ export async function createSearchIndex(executor: SqlExecutor): Promise<void> {
   const curatedIds = await listCuratedPassageIds(executor);
   const curatedRanges = curatedIds.flatMap((id) => parsePassageId(id) ?? []);
   const allVerses = await listAllVerses(executor);
+  const rankedVerses = rankByProminence(allVerses, curatedRanges, listWellKnownPassages());
 
-  const verses = rankByProminence(allVerses, curatedRanges, listWellKnownPassages()).map(
-    ({ verse, prominence }) => ({
-      verseKey: getVerseKey(verse),
-      prominence,
-      words: splitWords(joinLines(verse.lines)),
-    }),
-  );
-  await writeSearchIndex(executor, verses, createVocabulary(verses.map(({ words }) => words)));
+  const verses = rankedVerses.map(({ verse, prominence }) => ({
+    verseKey: getVerseKey(verse),
+    prominence,
+    words: splitWords(joinLines(verse.lines)),
+  }));
+  const sectionsByFirstVerse = createSectionsByFirstVerse(allVerses);
+  const sections = rankedVerses.flatMap(({ verse }) => sectionsByFirstVerse.get(verse) ?? []);
+  const vocabulary = createVocabulary(verses.map(({ words }) => words));
+  await writeSearchIndex(executor, verses, sections, vocabulary);
 }
 
 /** Returns each distinct word, commonest first. */

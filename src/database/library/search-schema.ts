@@ -1,5 +1,7 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
+import type { Section } from '../../domain/search/sections';
 import type { VocabularyWord } from '../../domain/search/vocabulary';
+import { splitWords } from '../../domain/search/words';
 import { insertRows } from '../insert-rows';
 
 const SCHEMA_STATEMENTS = [
@@ -12,6 +14,11 @@ const SCHEMA_STATEMENTS = [
   )`,
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     words, content = '', columnsize = 0, tokenize = 'ascii'
+  )`,
+
+  `CREATE VIRTUAL TABLE search_sections USING fts5 (
+    words, passage_id UNINDEXED, reference UNINDEXED, heading UNINDEXED,
+    columnsize = 0, tokenize = 'ascii'
   )`,
 
   `CREATE TABLE search_words (
@@ -34,10 +41,11 @@ interface TokenizedVerse {
   words: readonly string[];
 }
 
-/** Creates and fills the search tables. The order of `verses` and `vocabulary` gives the ranks. */
+/** Creates and fills the search tables. The order of each list gives its ranks. */
 export async function writeSearchIndex(
   executor: SqlExecutor,
   verses: readonly TokenizedVerse[],
+  sections: readonly Section[],
   vocabulary: readonly VocabularyWord[],
 ): Promise<void> {
   for (const statement of SCHEMA_STATEMENTS) await executor.execute(statement);
@@ -51,12 +59,20 @@ export async function writeSearchIndex(
     rowid: index + 1,
     words: words.join(' '),
   }));
+  const sectionRows = sections.map(({ passageId, reference, heading }) => ({
+    words: splitWords(heading).join(' '),
+    passage_id: passageId,
+    reference,
+    heading,
+  }));
   const wordRows = vocabulary.map((entry, index) => ({ word_rank: index + 1, ...entry }));
   await insertRows(executor, 'search_verses', verseRows);
   await insertRows(executor, 'search_index', indexRows);
+  await insertRows(executor, 'search_sections', sectionRows);
   await insertRows(executor, 'search_words', wordRows);
 
   await executor.execute(`INSERT INTO search_index (search_index) VALUES ('optimize')`);
+  await executor.execute(`INSERT INTO search_sections (search_sections) VALUES ('optimize')`);
   await executor.execute(`INSERT INTO search_word_stems (search_word_stems) VALUES ('rebuild')`);
   await executor.execute(`INSERT INTO search_word_stems (search_word_stems) VALUES ('optimize')`);
 }

@@ -60,20 +60,22 @@ export async function listSpellingCandidates(
   executor: SqlExecutor,
   requests: readonly { word: string; parts: readonly string[] }[],
 ): Promise<{ word: string; candidates: string[] }[]> {
+  // For "stil", exclusion_pattern is *[^stil]*[^stil]*[^stil]*: three letters that it lacks.
   // One string crosses the native boundary much faster than a row per candidate.
-  const rows = await executor.execute<{ typed: string; candidates: string | null }>(
+  const rows = await executor.execute<{ word: string; candidates: string | null }>(
     `WITH requests AS MATERIALIZED (
-       SELECT value ->> 'word' AS typed, value -> 'parts' AS parts,
-         replace('*[^_]*[^_]*[^_]*', '_', value ->> 'word') AS three_other_letters
+       SELECT value ->> 'word' AS typed_word, value -> 'parts' AS parts,
+         replace('*[^_]*[^_]*[^_]*', '_', value ->> 'word') AS exclusion_pattern
        FROM json_each(?)
      )
-     SELECT typed, (
+     SELECT typed_word AS word, (
        SELECT group_concat(word, ' ' ORDER BY word_rank) FROM (
          SELECT word, word_rank FROM search_words
-         WHERE (substr(word, 1, 1) = substr(typed, 1, 1) OR substr(word, -2) = substr(typed, -2))
-           AND length(word) >= length(typed) - ${MAX_LENGTH_DIFFERENCE}
-           AND length(word) <= length(typed) + ${MAX_LENGTH_DIFFERENCE}
-           AND word NOT GLOB three_other_letters
+         WHERE (substr(word, 1, 1) = substr(typed_word, 1, 1)
+             OR substr(word, -2) = substr(typed_word, -2))
+           AND length(word) >= length(typed_word) - ${MAX_LENGTH_DIFFERENCE}
+           AND length(word) <= length(typed_word) + ${MAX_LENGTH_DIFFERENCE}
+           AND word NOT GLOB exclusion_pattern
          UNION
          SELECT word, word_rank FROM json_each(parts) CROSS JOIN search_words ON word = value
        )
@@ -81,5 +83,5 @@ export async function listSpellingCandidates(
      FROM requests`,
     [JSON.stringify(requests)],
   );
-  return rows.map((row) => ({ word: row.typed, candidates: row.candidates?.split(' ') ?? [] }));
+  return rows.map((row) => ({ word: row.word, candidates: row.candidates?.split(' ') ?? [] }));
 }

@@ -1,8 +1,9 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
+import type { Section } from '../../domain/search/sections';
 import type { VerseQuery } from '../../domain/search/verse-query';
 import type { IndexedVerse } from '../../domain/search/verse-ranking';
 
-/** Worth about one moderately rare word at the first rank, and half of that at rank 1,000. */
+/** The weight of a moderately rare word at rank 1, and half of that at rank 1,000. */
 const PROMINENCE_BONUS = '4000.0 / (1000 + match_rank)';
 
 /** The parameters are the JSON array of expressions and the limit. */
@@ -33,5 +34,18 @@ export function listMatchingVerses(
      WHERE verse_rank IN (${SELECT_RANKS[kind]})
      ORDER BY verse_rank`,
     [JSON.stringify(expressions), limit],
+  );
+}
+
+/** Returns the sections whose heading matches the FTS5 `expression`, most prominent first. */
+export function listMatchingSections(
+  executor: SqlExecutor,
+  expression: string,
+  limit: number,
+): Promise<Section[]> {
+  return executor.execute<Section>(
+    `SELECT passage_id AS passageId, reference, heading
+     FROM search_sections(?) ORDER BY rowid LIMIT ?`,
+    [expression, limit],
   );
 }

@@ -5,8 +5,8 @@ import type { TermMatcher } from './terms';
 /** About three lines on a phone. */
 const MAX_EXCERPT_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 30;
-/** The furthest that a cut moves to reach a space; unspaced text is cut between two characters. */
-const MAX_CUT_SHIFT = 20;
+/** An excerpt boundary moves to a space within this distance; unspaced text has none. */
+const MAX_BOUNDARY_SHIFT = 20;
 
 /** Returns the part of the one-line `text` that matches the most terms. */
 export function createExcerpt(
@@ -53,7 +53,7 @@ function findDensestRange(markedWords: readonly MarkedWord[]): TextRange {
 function shortenText(text: string, requiredRange: TextRange): string {
   const start = findStartOffset(text, requiredRange);
   const end = findEndOffset(text, start + MAX_EXCERPT_LENGTH, requiredRange);
-  // A cut through a surrogate pair would leave half of an emoji.
+  // A boundary inside a surrogate pair would leave half of an emoji.
   const slice = text.slice(start, end).replace(/^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g, '');
 
   const prefixedSlice = start > 0 ? `…${slice}` : slice;
@@ -69,7 +69,7 @@ function findStartOffset(text: string, requiredRange: TextRange): number {
   );
   const minOffset = Math.max(contextStart, requiredRange.end - MAX_EXCERPT_LENGTH);
   const wordStart = text.indexOf(' ', minOffset - 1) + 1;
-  const isNearWordStart = wordStart > 0 && wordStart - minOffset <= MAX_CUT_SHIFT;
+  const isNearWordStart = wordStart > 0 && wordStart - minOffset <= MAX_BOUNDARY_SHIFT;
   return Math.min(isNearWordStart ? wordStart : minOffset, requiredRange.start);
 }
 
@@ -77,5 +77,5 @@ function findEndOffset(text: string, maxOffset: number, requiredRange: TextRange
   if (maxOffset >= text.length) return text.length;
 
   const wordEnd = Math.max(text.lastIndexOf(' ', maxOffset), requiredRange.end);
-  return Math.abs(maxOffset - wordEnd) <= MAX_CUT_SHIFT ? wordEnd : maxOffset;
+  return Math.abs(maxOffset - wordEnd) <= MAX_BOUNDARY_SHIFT ? wordEnd : maxOffset;
 }

@@ -33,7 +33,7 @@ test('marks a lone stop word when nothing else matches', () => {
   expect(getVerseExcerpt('Bake the bread', 'the')).toBe('Bake [the] bread');
 });
 
-test('cuts a long text at spaces on both sides of the match', () => {
+test('truncates a long text at spaces on both sides of the match', () => {
   expect(getVerseExcerpt(`${FILLER}barley ${FILLER}`, 'barley')).toBe(
     '…of text one more line of text [barley] one more line of text one more line of text ' +
       'one more line of text one more line of text one more line…',
@@ -57,18 +57,18 @@ test('contains the matched word at any position', () => {
   );
 });
 
-test('never cuts through an emoji', () => {
+test('never splits a surrogate pair', () => {
   const emoji = '🙏'.repeat(100);
 
   expect(getPrayerExcerpt(`${emoji}.amen${emoji}`, 'amen')).toMatch(/^…🙏+\.\[amen\]🙏+…$/u);
 });
 
-test('closes a quotation that the cut leaves open in a verse', () => {
+test('closes a quotation that truncation leaves open in a verse', () => {
   expect(getVerseExcerpt(`She said, “Barley ${FILLER}.”`, 'barley')).toMatch(/^She said, “.*…”$/);
 });
 
 test.each(['""', '“”', '‘’', '«»', '„“', '「」'])(
-  'removes the half of %s that the cut leaves in a prayer',
+  'removes the half of %s that truncation leaves in a prayer',
   ([opening, closing]) => {
     expect(getPrayerExcerpt(`Say ${opening}peace ${FILLER}now${closing}`, 'peace')).toMatch(
       /^Say \[peace\] [a-z ]+…$/,

@@ -7,6 +7,7 @@ import { parseVerseKey } from '../scripture/verse';
 import { createExcerpt } from './excerpt';
 import { findMarkedWords, mergeMarkedWords } from './marked-ranges';
 import type { SearchHit } from './search-results';
+import type { Section } from './sections';
 import type { TermMatcher } from './terms';
 import type { IndexedVerse } from './verse-ranking';
 
@@ -40,6 +41,15 @@ export function createVerseHit(indexedVerse: IndexedVerse, matchTerms: TermMatch
     title: formatReference(range),
     markedTitleRanges: [],
     excerpt: createExcerpt(removeLineBreaks(indexedVerse.text), matchTerms, balanceQuotationMarks),
+  };
+}
+
+export function createSectionHit(section: Section, matchTerms: TermMatcher): SearchHit {
+  return {
+    textRef: { kind: 'library', id: section.passageId },
+    title: section.reference,
+    markedTitleRanges: [],
+    excerpt: createExcerpt(section.heading, matchTerms, balanceQuotationMarks),
   };
 }
 

@@ -39,7 +39,7 @@ export function findSpellingCorrections(
     .map(({ candidate }) => candidate);
 }
 
-/** Returns each way to cut `word` in two, as for "selfcontrol". */
+/** Returns each split of `word` into two parts, as for "selfcontrol". */
 export function listSplits(word: string): string[][] {
   return Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)]).filter((parts) =>
     parts.every((part) => part.length >= MIN_COMPOUND_PART_LENGTH),

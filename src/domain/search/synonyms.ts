@@ -52,6 +52,7 @@ const TRANSLATION_EQUIVALENTS = [
   'afraid fear',
   'alien foreigner stranger sojourner',
   'all every everything',
+  'alleluia hallelujah',
   'anger wrath',
   'anxious anxiety worry care',
   'anything nothing',
@@ -75,6 +76,7 @@ const TRANSLATION_EQUIVALENTS = [
   'confidence assurance boldness',
   'corrupt unwholesome',
   'courage courageous',
+  'debt trespass',
   'deliver rescue save',
   'demon devil',
   'direct guide lead',
@@ -160,8 +162,9 @@ const TRANSLATION_EQUIVALENTS = [
 const SYNONYMS_BY_WORD = new Map<string, string[]>();
 for (const group of [...IRREGULAR_FORMS, ...TRANSLATION_EQUIVALENTS]) {
   const words = group.split(' ');
-  for (const word of words)
+  for (const word of words) {
     SYNONYMS_BY_WORD.set(word, [...(SYNONYMS_BY_WORD.get(word) ?? []), ...words]);
+  }
 }
 
 /** Returns the words that share a group with `word`, or with `word` without its inflection. */

@@ -4,6 +4,8 @@ import type { VerseTerm } from './verse-terms';
 
 /** Covers the curated and the well-known verses. */
 const PROMINENT_VERSE_COUNT = 1500;
+/** A word in a larger fraction of the verses, such as "the", is slow to count and uninformative. */
+const MAX_COUNTED_FREQUENCY = 0.25;
 /** A word in more verses than this is counted in only about this many, the most prominent. */
 const MAX_MATCHES_PER_WORD = 2000;
 /** Fewer significant terms do not identify a verse, so pairs of adjacent words count too. */
@@ -55,9 +57,10 @@ export function compileAllTermsQuery(terms: readonly VerseTerm[]): VerseQuery {
   ]);
 }
 
-/** Selects the prominent verses that have the most terms, stop words included. */
+/** Selects the prominent verses that have the most terms, including the rarer stop words. */
 export function compileProminentVersesQuery(terms: readonly VerseTerm[]): VerseQuery {
-  return createWeightedQuery(weighTerms(terms, () => PROMINENT_VERSE_COUNT));
+  const countedTerms = terms.filter((term) => getOwnFrequency(term) <= MAX_COUNTED_FREQUENCY);
+  return createWeightedQuery(weighTerms(countedTerms, () => PROMINENT_VERSE_COUNT));
 }
 
 /** Selects the verses that have the most terms, except stop words, which match too many to count. */
@@ -85,6 +88,10 @@ function isSignificant(term: VerseTerm): boolean {
   return term.formGroups.length > 0 && !isStopWord(term.likeliestForm);
 }
 
+function isIncomplete(term: VerseTerm): boolean {
+  return term.prefixWeight > 0 && !term.weightsByForm.has(term.word);
+}
+
 function getOwnFrequency(term: VerseTerm): number {
   return term.formGroups[0]?.frequency ?? 0;
 }
@@ -101,12 +108,12 @@ function formatAnyForm(term: VerseTerm): string {
 function formatLikeliestPhrase(terms: readonly VerseTerm[]): string {
   const words = terms.map((term) => term.likeliestForm);
   const lastTerm = terms.at(-1);
-  if (!lastTerm?.prefixWeight) {
+  if (!lastTerm || !isIncomplete(lastTerm)) {
     return terms.every((term) => term.likeliestForm === term.word) ? '' : formatPhrase(words);
   }
 
   const leadingWords = words.slice(0, -1);
-  return lastTerm.word.length >= MIN_PREFIX_LENGTH && !isStopWord(lastTerm.word)
+  return lastTerm.word.length >= MIN_PREFIX_LENGTH
     ? formatPhrase([...leadingWords, lastTerm.word], true)
     : formatPhrase(leadingWords);
 }
@@ -118,7 +125,7 @@ function weighTerms(
   return terms.flatMap((term) =>
     term.formGroups.map(({ forms, frequency, weight }, groupIndex) => {
       const anyForm = formatAnyWord(forms);
-      // A verse with both a word and its synonym earns one weight.
+      // A verse with both a word and its synonym is counted once.
       const expression =
         groupIndex === 0 ? anyForm : `(${anyForm}) NOT (${formatAnyOwnForm(term)})`;
       return { expression, weight, maxRank: getMaxRank(frequency) };

@@ -6,7 +6,7 @@ const WORD_ORDER_WEIGHT = 0.7;
 const PROMINENCE_WEIGHT = 0.38;
 const PENALTY_PER_WORD = 0.003;
 
-/** A verse below this share of the best score is unrelated to the query. */
+/** A verse below this fraction of the best score is unrelated to the query. */
 const MIN_RELATIVE_SCORE = 0.5;
 
 export interface IndexedVerse {
@@ -64,7 +64,7 @@ function sumTermWeights(matches: readonly TermMatch[]): number {
 }
 
 /**
- * Scores the best sequence of matches that has the query's order. Two consecutive matches earn 1
+ * Scores the best sequence of matches that has the query's order. Two consecutive matches score 1
  * when they are adjacent in both the query and the verse, 1/2 with one word between, and so on.
  */
 function scoreWordOrder(matches: readonly TermMatch[]): number {

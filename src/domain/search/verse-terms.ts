@@ -10,7 +10,7 @@ import {
   type VocabularyWord,
 } from './vocabulary';
 
-/** The share of a word's weight that each kind of inexact match earns. */
+/** The multiplier of a word's weight for each kind of inexact match. */
 const SIMILARITY = { inflection: 0.9, completion: 0.85, synonym: 0.8 };
 /** Added to the inverse document frequency, so that the commonest words still count. */
 const BASE_WEIGHT = 0.5;
@@ -57,7 +57,7 @@ export function createVerseTerms(
     return {
       word,
       weightsByForm,
-      // `completions` has only the commonest; any other is worth as much as the last of them.
+      // `completions` has only the commonest; any other has the weight of the last of them.
       prefixWeight: weightsByForm.get(completions.at(-1)?.word ?? '') ?? 0,
       likeliestForm:
         spellings.find((spelling) => isLibraryWord(vocabulary, spelling)) ??

@@ -36,7 +36,7 @@ export function listSpellings(word: string): string[] {
 
 /** Joins the word at `index` to each neighbour, as in "broken hearted" and "for ever". */
 export function listCompounds(words: readonly string[], index: number): string[] {
-  return [words.slice(index - 1, index + 1), words.slice(index, index + 2)]
+  return [words.slice(Math.max(index - 1, 0), index + 1), words.slice(index, index + 2)]
     .filter((pair) => pair.length === 2)
     .map((pair) => pair.join(''));
 }

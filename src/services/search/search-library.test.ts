@@ -20,9 +20,9 @@ test('offers no collection for a phrase that only contains its title', async () 
 });
 
 test('offers no collection that has no passage', async () => {
-  const uncuratedInstall = createInventedLibrary({ 'GEN-1-1': 'The baker rose.' });
+  const uncuratedDependencies = createInventedLibrary({ 'GEN-1-1': 'The baker rose.' });
 
-  expect((await searchLibrary(uncuratedInstall, 'anxiety')).collections).toEqual([]);
+  expect((await searchLibrary(uncuratedDependencies, 'anxiety')).collections).toEqual([]);
 });
 
 test('searches a book name both as a book and as a word', async () => {
@@ -50,9 +50,15 @@ test.each([
   [1, true],
   [2, false],
 ])('with a limit of %i of 2 matches, hasMore is %s', async (scriptureLimit, hasMore) => {
-  const install = createInventedLibrary({ 'GEN-1-1': 'One oven.', 'GEN-1-2': 'Two ovens.' });
+  const seededDependencies = createInventedLibrary({
+    'GEN-1-1': 'One oven.',
+    'GEN-1-2': 'Two ovens.',
+  });
 
-  const { scripture } = await searchLibrary(install, 'oven', { prayerLimit: 1, scriptureLimit });
+  const { scripture } = await searchLibrary(seededDependencies, 'oven', {
+    prayerLimit: 1,
+    scriptureLimit,
+  });
 
   expect([scripture.hits.length, scripture.hasMore]).toEqual([scriptureLimit, hasMore]);
 });
@@ -86,7 +92,7 @@ test('searches the start of a query of 10,000 characters', async () => {
 });
 
 test('marks a word in every Scripture hit of any query', async () => {
-  const install = await createPrayerInstall([{ body: 'Lord, 求主 help me.' }]);
+  const seededDependencies = await createPrayerInstall([{ body: 'Lord, 求主 help me.' }]);
   const fragment = fc.oneof(
     fc.constantFrom(' ', ' ', 'the', 'lord', 'thee', 'lov', 'John', '3', 'OR', 'constructor', '主'),
     fc.constantFrom(...'"\':-,*()\\'),
@@ -96,7 +102,7 @@ test('marks a word in every Scripture hit of any query', async () => {
 
   await fc.assert(
     fc.asyncProperty(fc.array(fragment), async (fragments) => {
-      const { scripture } = await searchLibrary(install, fragments.join(''));
+      const { scripture } = await searchLibrary(seededDependencies, fragments.join(''));
 
       expect(scripture.hits.filter((hit) => hit.excerpt.markedRanges.length === 0)).toEqual([]);
     }),

@@ -10,7 +10,7 @@ const wholeBibleInstall = createInventedLibrary({
   'JHN-4-1': 'The bread was ready.',
   'JUD-1-22': 'The shop closed.',
 });
-const fallbackInstall = createTestDependencies();
+const fallbackDependencies = createTestDependencies();
 
 async function resolveQuery(query: string, { libraryDatabase } = wholeBibleInstall) {
   const { passages, problem } = await searchReferences(libraryDatabase, query);
@@ -30,7 +30,7 @@ test.each(['John 3', 'John 3:1-50', 'John 3:1-5000'])(
   },
 );
 
-test('drops the reading of an ambiguous book that does not exist', async () => {
+test('omits the interpretation of an ambiguous book that does not exist', async () => {
   expect(await resolveQuery('Jud 22')).toEqual({ ids: ['JUD-1-22'], problem: null });
 });
 
@@ -66,21 +66,21 @@ test('offers both parts of a range across chapters', async () => {
 });
 
 test('finds a fallback verse', async () => {
-  expect(await resolveQuery('John 3:16', fallbackInstall)).toEqual({
+  expect(await resolveQuery('John 3:16', fallbackDependencies)).toEqual({
     ids: ['JHN-3-16'],
     problem: null,
   });
 });
 
 test('attributes a missing verse to the fallback library', async () => {
-  expect(await resolveQuery('John 3:17', fallbackInstall)).toEqual({
+  expect(await resolveQuery('John 3:17', fallbackDependencies)).toEqual({
     ids: [],
     problem: { kind: 'notInFallbackLibrary', reference: 'John 3:17' },
   });
 });
 
 test('offers the fallback verses of an incomplete chapter', async () => {
-  expect(await resolveQuery('Psalm 23', fallbackInstall)).toEqual({
+  expect(await resolveQuery('Psalm 23', fallbackDependencies)).toEqual({
     ids: ['PSA-23-1'],
     problem: { kind: 'notInFallbackLibrary', reference: 'Psalm 23' },
   });

@@ -16,7 +16,7 @@ interface Resolution {
   problem: ReferenceProblem | null;
 }
 
-/** Returns every reading of `query` that exists or, if none does, the problem of the likeliest. */
+/** Returns every existing range that `query` can mean or, if none exists, the first one's problem. */
 export async function searchReferences(
   libraryDatabase: SqlExecutor,
   query: string,

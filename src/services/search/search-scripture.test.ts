@@ -2,9 +2,9 @@ import { createInventedLibrary, formatMarkedText } from '../../../test/search-he
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { searchLibrary } from './search-library';
 
-const fallbackInstall = createTestDependencies();
+const fallbackDependencies = createTestDependencies();
 
-async function listHitIds(query: string, dependencies = fallbackInstall) {
+async function listHitIds(query: string, dependencies = fallbackDependencies) {
   const { scripture } = await searchLibrary(dependencies, query);
   return scripture.hits.map((hit) => hit.textRef.id);
 }
@@ -64,9 +64,12 @@ describe('ranking', () => {
   });
 
   test('ranks a well-known verse above an obscure one', async () => {
-    const install = createInventedLibrary({ 'GEN-10-1': 'One oven.', 'MAT-18-20': 'One oven.' });
+    const seededDependencies = createInventedLibrary({
+      'GEN-10-1': 'One oven.',
+      'MAT-18-20': 'One oven.',
+    });
 
-    expect(await listHitIds('one oven', install)).toEqual(['MAT-18-20', 'GEN-10-1']);
+    expect(await listHitIds('one oven', seededDependencies)).toEqual(['MAT-18-20', 'GEN-10-1']);
   });
 
   test('ranks every exact phrase above a curated verse with the same words', async () => {

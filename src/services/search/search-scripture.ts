@@ -1,8 +1,14 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
-import { listMatchingVerses } from '../../database/library/verse-search-repository';
-import { createVerseHit } from '../../domain/search/search-hits';
+import {
+  listMatchingSections,
+  listMatchingVerses,
+} from '../../database/library/verse-search-repository';
+import { formatVerseId } from '../../domain/scripture/passage-id';
+import { parseVerseKey } from '../../domain/scripture/verse';
+import { formatPhrase } from '../../domain/search/fts-expression';
+import { createSectionHit, createVerseHit } from '../../domain/search/search-hits';
 import type { SearchHit } from '../../domain/search/search-results';
-import { createLiteralTerm, createTermMatcher, type Term } from '../../domain/search/terms';
+import { createLiteralTerm, createTermMatcher } from '../../domain/search/terms';
 import {
   compileAllTermsQuery,
   compileProminentVersesQuery,
@@ -10,12 +16,7 @@ import {
   compileQuotedQuery,
   compileWholeLibraryQuery,
 } from '../../domain/search/verse-query';
-import {
-  rankVerses,
-  scoreVerses,
-  type IndexedVerse,
-  type ScoredVerse,
-} from '../../domain/search/verse-ranking';
+import { rankVerses, scoreVerses, type ScoredVerse } from '../../domain/search/verse-ranking';
 import type { VerseTerm } from '../../domain/search/verse-terms';
 import type { WordQuery } from '../../domain/search/word-query';
 import { loadVerseTerms } from './load-verse-terms';
@@ -26,31 +27,49 @@ import { loadVerseTerms } from './load-verse-terms';
  */
 const SEARCH_STAGES = [
   { compileQuery: compileAllTermsQuery, sufficientScore: Infinity },
-  { compileQuery: compileProminentVersesQuery, sufficientScore: 1.55 },
+  { compileQuery: compileProminentVersesQuery, sufficientScore: 1.7 },
   { compileQuery: compileWholeLibraryQuery, sufficientScore: 1.3 },
 ];
 
-/** Returns the verses with the exact phrase, most prominent first, then the most similar ones. */
+/** Three Gospels can share a heading. */
+const MAX_SECTION_COUNT = 3;
+
+/** Returns the verses and the headings that contain the exact phrase, then the similar verses. */
 export async function searchScripture(
   libraryDatabase: SqlExecutor,
   query: WordQuery,
   limit: number,
 ): Promise<SearchHit[]> {
-  const exactVerses = await listMatchingVerses(
-    libraryDatabase,
-    compilePhraseQuery(query.words),
-    limit,
-  );
-  const exactHits = createHits(exactVerses, query.words.map(createLiteralTerm));
+  const exactHits = await findExactHits(libraryDatabase, query.words, limit);
   if (exactHits.length === limit) return exactHits;
 
   const terms = await loadVerseTerms(libraryDatabase, query);
   const candidates = await findCandidates(libraryDatabase, query, terms, limit);
-  const exactKeys = new Set(exactVerses.map((verse) => verse.verseKey));
-  const similarVerses = rankVerses(candidates)
-    .filter((verse) => !exactKeys.has(verse.verseKey))
-    .slice(0, limit - exactHits.length);
-  return [...exactHits, ...createHits(similarVerses, terms)];
+  const matchTerms = createTermMatcher(terms);
+  const exactIds = new Set(exactHits.map((hit) => hit.textRef.id));
+  const similarHits = rankVerses(candidates)
+    .filter(({ verseKey }) => !exactIds.has(formatVerseId(parseVerseKey(verseKey))))
+    .slice(0, limit - exactHits.length)
+    .map((verse) => createVerseHit(verse, matchTerms));
+  return [...exactHits, ...similarHits];
+}
+
+async function findExactHits(
+  libraryDatabase: SqlExecutor,
+  words: readonly string[],
+  limit: number,
+): Promise<SearchHit[]> {
+  const [verses, sections] = await Promise.all([
+    listMatchingVerses(libraryDatabase, compilePhraseQuery(words), limit),
+    listMatchingSections(libraryDatabase, formatPhrase(words), MAX_SECTION_COUNT),
+  ]);
+  const matchTerms = createTermMatcher(words.map(createLiteralTerm));
+  const verseHits = verses.map((verse) => createVerseHit(verse, matchTerms));
+  // A section of one verse has that verse's id.
+  const sectionHits = sections
+    .filter(({ passageId }) => verseHits.every((hit) => hit.textRef.id !== passageId))
+    .map((section) => createSectionHit(section, matchTerms));
+  return [...verseHits, ...sectionHits].slice(0, limit);
 }
 
 async function findCandidates(
@@ -76,9 +95,4 @@ async function findCandidates(
     candidates.push(...scoreVerses(newVerses, terms));
   }
   return candidates;
-}
-
-function createHits(verses: readonly IndexedVerse[], terms: readonly Term[]): SearchHit[] {
-  const matchTerms = createTermMatcher(terms);
-  return verses.map((verse) => createVerseHit(verse, matchTerms));
 }
