@@ -2,8 +2,10 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import type { SqlExecutor } from '../src/adapters/sql-database';
 import { insertCustomPrayers } from '../src/database/custom-prayer-repository';
-import { readUserData } from '../src/database/user-data-repository';
+import { listSessions } from '../src/database/session-repository';
+import { readUserDataWithoutSessions } from '../src/database/user-data-repository';
 import { parseBackupFile } from '../src/domain/backup/backup-file';
 import type { UserData } from '../src/domain/backup/user-data';
 import { formatUtcTimestamp } from '../src/domain/timestamps';
@@ -30,8 +32,9 @@ export async function restoreFileText(dependencies: TestDependencies, fileText: 
   await restoreBackupFile(dependencies, parseBackupFile(fileText));
 }
 
-export function getUserData({ userDatabase }: TestDependencies) {
-  return userDatabase.runTransaction(readUserData);
+export async function getUserData({ userDatabase }: { userDatabase: SqlExecutor }) {
+  const sessions = await listSessions(userDatabase);
+  return { ...(await readUserDataWithoutSessions(userDatabase)), sessions };
 }
 
 /** Returns what the database must hold after `userData` is restored at the current time. */

@@ -11,7 +11,16 @@ import {
 import { FakeClock } from './fakes/fake-clock';
 
 const ZONES = ['Europe/London', 'America/St_Johns', 'Asia/Kathmandu', 'Pacific/Kiritimati'];
-const SPECIAL_FRAGMENTS = ['"', '\\', "'); DROP TABLE sessions; --", '?', '\t', '\uFEFF', '\uFFFD'];
+const SPECIAL_FRAGMENTS = [
+  '"',
+  '\\',
+  "'); DROP TABLE sessions; --",
+  '?',
+  '"sessions": []',
+  '\t',
+  '\uFEFF',
+  '\uFFFD',
+];
 
 const time = fc
   .tuple(fc.integer({ min: Date.UTC(2000, 0), max: Date.UTC(2100, 0) }), fc.constantFrom(...ZONES))

@@ -1,11 +1,15 @@
 import type { SqlExecutor } from '../adapters/sql-database';
 import type { UserData } from '../domain/backup/user-data';
+import type { Session } from '../domain/scheduling/session';
 import { insertCustomPrayers, listCustomPrayers } from './custom-prayer-repository';
 import { insertFavourites, listFavourites } from './favourite-repository';
 import { clearPrayerSearchIndex } from './prayer-search-repository';
 import { insertSchedules, listSchedules } from './schedule-repository';
-import { insertSessions, listSessions } from './session-repository';
+import { insertSessions } from './session-repository';
+import { decodeSession, type SessionRow } from './session-row';
 import { readSettings, writeSettings } from './settings-repository';
+
+const SESSION_PAGE_SIZE = 500;
 
 /** Returns a number that increases with every change to the user's data. */
 export async function readDataRevision(executor: SqlExecutor): Promise<number> {
@@ -19,14 +23,35 @@ export async function hasCustomPrayer(executor: SqlExecutor): Promise<boolean> {
   return rows.length > 0;
 }
 
-export async function readUserData(transaction: SqlExecutor): Promise<UserData> {
+export async function readUserDataWithoutSessions(
+  transaction: SqlExecutor,
+): Promise<Omit<UserData, 'sessions'>> {
   return {
     customPrayers: await listCustomPrayers(transaction),
     favourites: await listFavourites(transaction),
     schedules: await listSchedules(transaction),
-    sessions: await listSessions(transaction),
     settings: await readSettings(transaction),
   };
+}
+
+/** Applies `mapPage` to each non-empty page of sessions, in insertion order. */
+export async function mapSessionPages<Result>(
+  transaction: SqlExecutor,
+  mapPage: (sessions: Session[]) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let lastRowId = 0;
+
+  while (true) {
+    const rows = await transaction.execute<SessionRow & { row_id: number }>(
+      'SELECT rowid AS row_id, * FROM sessions WHERE rowid > ? ORDER BY rowid LIMIT ?',
+      [lastRowId, SESSION_PAGE_SIZE],
+    );
+    const lastRow = rows.at(-1);
+    if (lastRow === undefined) return results;
+    results.push(mapPage(rows.map(decodeSession)));
+    lastRowId = lastRow.row_id;
+  }
 }
 
 export async function replaceUserData(transaction: SqlExecutor, userData: UserData): Promise<void> {

@@ -3,8 +3,11 @@ import { copyFileSync } from 'node:fs';
 
 import { createNodeDatabase } from '../../../scripts/node-database';
 import { FAULT_KINDS, runWithFaultAtEachStep } from '../../../test/fault-injection';
-import { getFixturePath, setUpTemporaryDirectory } from '../../../test/storage-helpers';
-import { readUserData } from '../user-data-repository';
+import {
+  getFixturePath,
+  getUserData,
+  setUpTemporaryDirectory,
+} from '../../../test/storage-helpers';
 import { applyMigrations } from './apply-migrations';
 
 /** Versions 2 and 3 for a version 1 database. Stopping halfway would lose every session. */
@@ -35,7 +38,7 @@ function migrateAndRead(fileName, migrations) {
     return {
       version: await database.execute('PRAGMA user_version'),
       schema: await database.execute('SELECT sql FROM sqlite_schema ORDER BY name'),
-      userData: await readUserData(database),
+      userData: await getUserData({ userDatabase: database }),
     };
   });
 }
@@ -63,7 +66,9 @@ describe.each(FAULT_KINDS)('after an injected %s at each step', (faultKind) => {
 
   test('the next attempt upgrades a version 1 database with all of its data', async () => {
     copyFileSync(getFixturePath('version-1.db'), getTemporaryPath('original.db'));
-    const userData = await withDatabase('original.db', readUserData);
+    const userData = await withDatabase('original.db', (userDatabase) =>
+      getUserData({ userDatabase }),
+    );
 
     const stepCount = await runWithFaultAtEachStep(faultKind, async (fault) => {
       copyFileSync(getFixturePath('version-1.db'), getTemporaryPath('user.db'));

@@ -1,7 +1,9 @@
-import { MINIMAL_EXPORT, restoreFileText } from '../../../test/storage-helpers';
+import { createSampleBackupFile } from '../../../test/sample-data';
+import { editMinimalExport, MINIMAL_EXPORT, restoreFileText } from '../../../test/storage-helpers';
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { chooseBackupDirectory } from './automatic-backup';
 import { exportData } from './export';
+import { restoreBackupFile } from './restore';
 
 let dependencies;
 
@@ -48,6 +50,21 @@ test('has every field of the minimal format', async () => {
     schedules: [{ ...schedules[0], notificationIds: [] }],
     sessions,
   });
+});
+
+test('writes a collection as a rotation with a tag', async () => {
+  const textRef = { kind: 'rotate', id: null, collectionTag: 'night' };
+  await restoreFileText(dependencies, editMinimalExport('schedules.0.textRef', textRef));
+
+  expect((await exportJson()).schedules[0].textRef).toEqual(textRef);
+});
+
+test('has every session of a history that spans several pages', async () => {
+  const endTime = dependencies.clock.getCurrentTime();
+  const file = await createSampleBackupFile(dependencies, { yearCount: 0.5, endTime });
+  await restoreBackupFile(dependencies, file);
+
+  expect((await exportJson()).sessions).toEqual(file.sessions);
 });
 
 test('has no device setting beyond the three of the format', async () => {

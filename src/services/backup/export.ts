@@ -1,9 +1,16 @@
 import type { DateTime } from 'luxon';
 
 import { readDeviceSettings } from '../../database/settings-repository';
-import { readDataRevision, readUserData } from '../../database/user-data-repository';
-import { createBackupFile, serializeBackupFile } from '../../domain/backup/backup-file';
+import {
+  mapSessionPages,
+  readDataRevision,
+  readUserDataWithoutSessions,
+} from '../../database/user-data-repository';
 import { formatExportFileName } from '../../domain/backup/backup-file-name';
+import {
+  serializeBackupFile,
+  serializeSessionPage,
+} from '../../domain/backup/serialize-backup-file';
 import { formatUtcTimestamp } from '../../domain/timestamps';
 import type { Dependencies } from '../dependencies';
 
@@ -13,9 +20,13 @@ export function createSnapshot(
   currentTime: DateTime,
 ): Promise<{ fileText: string; revision: number }> {
   return userDatabase.runTransaction(async (transaction) => {
-    const file = createBackupFile(await readUserData(transaction), formatUtcTimestamp(currentTime));
+    const userData = await readUserDataWithoutSessions(transaction);
+    const sessionPages = await mapSessionPages(transaction, serializeSessionPage);
+    const backupState = await readDeviceSettings(transaction);
+    const exportedAt = formatUtcTimestamp(currentTime);
+
     return {
-      fileText: serializeBackupFile(file, await readDeviceSettings(transaction)),
+      fileText: serializeBackupFile({ ...userData, exportedAt }, sessionPages, backupState),
       revision: await readDataRevision(transaction),
     };
   });

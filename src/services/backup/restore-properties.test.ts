@@ -5,7 +5,7 @@ import { getExpectedUserData, getUserData, MINIMAL_EXPORT } from '../../../test/
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { userDataArbitrary } from '../../../test/user-data-arbitrary';
 import { replaceUserData } from '../../database/user-data-repository';
-import { BackupFileError, serializeBackupFile } from '../../domain/backup/backup-file';
+import { BackupFileError } from '../../domain/backup/backup-file';
 import { exportData } from './export';
 import { pickBackupFile } from './pick-backup-file';
 import { restoreBackupFile } from './restore';
@@ -92,7 +92,9 @@ test('each of 1,000 mutated files restores whole or changes nothing', async () =
   const dependencies = createTestDependencies();
   const endTime = dependencies.clock.getCurrentTime();
   const sampleFile = await createSampleBackupFile(dependencies, { yearCount: 1 / 365, endTime });
-  const fileTexts = [MINIMAL_EXPORT, serializeBackupFile(sampleFile)];
+  await restoreBackupFile(dependencies, sampleFile);
+  await exportData(dependencies);
+  const fileTexts = [MINIMAL_EXPORT, dependencies.fileTransfer.sharedFiles[0].text];
   let restoreCount = 0;
 
   const mutatedText = fc.oneof(...fileTexts.map(createMutationArbitrary));
