@@ -59,7 +59,8 @@ export function compileAllTermsQuery(terms: readonly VerseTerm[]): VerseQuery {
 
 /** Selects the prominent verses that have the most terms, including the rarer stop words. */
 export function compileProminentVersesQuery(terms: readonly VerseTerm[]): VerseQuery {
-  const countedTerms = terms.filter((term) => getOwnFrequency(term) <= MAX_COUNTED_FREQUENCY);
+  const rarerTerms = terms.filter((term) => getOwnFrequency(term) <= MAX_COUNTED_FREQUENCY);
+  const countedTerms = rarerTerms.length > 0 ? rarerTerms : terms;
   return createWeightedQuery(weighTerms(countedTerms, () => PROMINENT_VERSE_COUNT));
 }
 

@@ -12,6 +12,7 @@ async function listHitIds(query: string, dependencies = fallbackDependencies) {
 describe('word matching', () => {
   test.each([
     ['a prefix', 'bak', 'A [baker] rose.'],
+    ['a prefix of only the commonest words', 'th', '[The] baker rose.'],
     ['a prefix before another word', 'bak rose', 'A [baker rose].'],
     ['a one-letter prefix that ends a phrase', 'baker r', 'A [baker rose].'],
     ['a singular', 'ovens', 'One [oven].'],
