@@ -30,7 +30,9 @@ export interface AlignmentState {
 /** Three consecutive, nearly exact matches locate the reader, whatever preceded them. */
 const MIN_RELOCATION_RUN_WEIGHT = 2.75 * EXACT_TOKEN_WEIGHT;
 const NOISE_WEIGHT_PER_UNMATCHED_TOKEN = 0.2 * EXACT_TOKEN_WEIGHT;
-const MAX_NOISE_WEIGHT = 3.9 * EXACT_TOKEN_WEIGHT;
+const MAX_NOISE_WEIGHT = 4 * EXACT_TOKEN_WEIGHT;
+/** Keeps the noise weight below the weight of a clear reading, for a text of a few words. */
+const MAX_NOISE_WEIGHT_PER_REQUIRED_MATCH = 0.8 * EXACT_TOKEN_WEIGHT;
 /** Near the boundary of a segment, the search covers this many tokens of the adjacent one. */
 const SEARCH_MARGIN = 25;
 
@@ -82,15 +84,14 @@ function listExtendablePrefixes(
   ];
 }
 
-/**
- * The more unrelated speech there is, the heavier its best alignment by chance. A whole segment is
- * exempt, because a text of a few words weighs less than `MAX_NOISE_WEIGHT`.
- */
+/** The more unrelated speech there is, the heavier an alignment that it produces by chance. */
 function exceedsNoise({ weight, matchCount, match }: Alignment, spokenCount: number): boolean {
-  const noiseWeight = (spokenCount - matchCount) * NOISE_WEIGHT_PER_UNMATCHED_TOKEN;
-  return (
-    weight > Math.min(noiseWeight, MAX_NOISE_WEIGHT) || matchCount === match.segment.endPosition
+  const noiseWeight = Math.min(
+    (spokenCount - matchCount) * NOISE_WEIGHT_PER_UNMATCHED_TOKEN,
+    match.segment.minMatchCount * MAX_NOISE_WEIGHT_PER_REQUIRED_MATCH,
+    MAX_NOISE_WEIGHT,
   );
+  return weight > noiseWeight;
 }
 
 /** An isolated match in unrelated speech meets none of the three conditions, so it never adds up. */

@@ -24,7 +24,7 @@ export interface Prefix {
 }
 
 export const EXACT_TOKEN_WEIGHT = 100;
-/** An approximate match is light: it fills its place in a reading, but cannot pay for a gap. */
+/** Lowers the weight of an approximate match, so that it rarely exceeds the penalty of a gap. */
 const SIMILARITY_EXPONENT = 4;
 const EXTRA_TOKEN_PENALTY = 22;
 const SKIPPED_TOKEN_PENALTY = 8;

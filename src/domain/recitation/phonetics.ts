@@ -1,7 +1,11 @@
 /** Applied in order. In a key, "C" stands for the sounds of "ch" and "sh", and "T" for "th". */
 const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
-  // Silent letters: know, write, whole, psalm, lamb, light, when, oh.
-  [/^[kg](?=n)|^w(?=r|ho)|^p(?=s)|(?<=m)[bn]$|(?<=.)gh|(?<=w)h(?!o)|(?<=[aeiou])h$/g, ''],
+  // Silent first letters: know, write, whole, psalm.
+  [/^[kg](?=n)|^w(?=r|ho)|^p(?=s)/, ''],
+  // Silent inner letters: light, when, walk, would, two.
+  [/(?<=.)gh|(?<=w)h|(?<=a)l(?=[kmf])|(?<=ou)l(?=d)|(?<=^t)w(?=o)/g, ''],
+  // Silent last letters: lamb, hymn, oh, loving.
+  [/(?<=m)[bn]$|(?<=[aeiou])h$|(?<=n)g(?=s?$)/, ''],
   [/ph/g, 'f'],
   [/t?ch(?!r)|sh|[ts]i(?=on)/g, 'C'],
   [/th/g, 'T'],
@@ -13,6 +17,10 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/(?<=[aeiouy][^aeiou]{1,3})e(?=[sd]?$)/g, ''],
   [/(?<=.)y/g, 'i'],
   [/(?<=[aeo])w(?![aeiou])/g, 'u'],
+  [/ee|ea|ie/g, 'i'],
+  [/ai|(?<=.)ei/g, 'a'],
+  [/oa/g, 'o'],
+  [/oo/g, 'u'],
   [/(.)\1/g, '$1'],
 ];
 
@@ -21,7 +29,7 @@ const CLASS_BY_SOUND: Readonly<Record<string, string>> = Object.fromEntries(
   SOUND_CLASSES.flatMap((soundClass) => [...soundClass].map((sound) => [sound, soundClass])),
 );
 /** The sounds that accents and fast speech add or drop. */
-const WEAK_SOUNDS = 'aeiouhwyr';
+const WEAK_SOUNDS = 'aeiouhwyrd';
 const MINOR_EDIT_COST = 0.5;
 
 /**

@@ -44,7 +44,8 @@ const OTHER_LANGUAGE: Language = {
 };
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
-const MAX_APPROXIMATE_TOKEN_COUNT = 2;
+/** In both phrases together. Longer pairs would hide a skipped word. */
+const MAX_APPROXIMATE_TOKEN_COUNT = 4;
 /** Limits on the plain edit distance, which also spare most pairs the slower phonetic distance. */
 const MAX_LENGTH_DIFFERENCE_RATIO = 0.5;
 const MAX_EDIT_RATIO = 0.7;
@@ -76,7 +77,7 @@ function getSpelling(tokens: readonly string[]): string {
     .replace(/^(hundred|thousand|million)and(?=.)/, '$1');
 }
 
-/** Returns 1 for equal phrases, less for phrases that sound alike, and 0 for a mismatch. */
+/** Returns 1 for phrases that sound the same, less for similar ones, and 0 for a mismatch. */
 export function getSimilarity(target: Phrase, spoken: Phrase, language: Language): number {
   const targetCount = target.tokens.length;
   const spokenCount = spoken.tokens.length;
@@ -86,8 +87,7 @@ export function getSimilarity(target: Phrase, spoken: Phrase, language: Language
     // Phrases that are split alike already match token by token.
     return isSingleToken || !isSplitAlike ? 1 : 0;
   }
-  if (targetCount > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
-  if (spokenCount > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
+  if (targetCount + spokenCount > MAX_APPROXIMATE_TOKEN_COUNT) return 0;
   if (isSingleToken && isMaskOf(spoken.spelling, target.spelling)) return 1;
 
   const length = Math.max(target.key.length, spoken.key.length);
@@ -99,7 +99,7 @@ export function getSimilarity(target: Phrase, spoken: Phrase, language: Language
   const similarity = (length - keyDistance) / length;
   if (isSingleToken) return similarity >= language.minTokenSimilarity ? similarity : 0;
   if (similarity < language.minPhraseSimilarity) return 0;
-  return isExplainedByOneToken(target, spoken, keyDistance, language) ? 0 : similarity;
+  return hasCloserSubphrase(target, spoken, keyDistance, language) ? 0 : similarity;
 }
 
 /** Android writes a word that it considers offensive as its first letter and asterisks. */
@@ -108,15 +108,20 @@ function isMaskOf(spoken: string, target: string): boolean {
 }
 
 /** "my shepherd" resembles "shepherd" and "the shepherd", but its "my" was not spoken. */
-function isExplainedByOneToken(
+function hasCloserSubphrase(
   target: Phrase,
   spoken: Phrase,
   keyDistance: number,
-  language: Language,
+  { getDistance }: Language,
 ): boolean {
-  if (target.tokenKeys.some((tokenKey) => spoken.tokenKeys.includes(tokenKey))) return true;
   return (
-    target.tokenKeys.some((tokenKey) => language.getDistance(tokenKey, spoken.key) < keyDistance) ||
-    spoken.tokenKeys.some((tokenKey) => language.getDistance(target.key, tokenKey) < keyDistance)
+    target.tokenKeys.some((tokenKey) => spoken.tokenKeys.includes(tokenKey)) ||
+    listSubphraseKeys(target).some((key) => getDistance(key, spoken.key) < keyDistance) ||
+    listSubphraseKeys(spoken).some((key) => getDistance(target.key, key) < keyDistance)
   );
+}
+
+/** Lists the keys of a phrase without its first token and without its last. */
+function listSubphraseKeys({ tokenKeys }: Phrase): string[] {
+  return tokenKeys.length > 1 ? [tokenKeys.slice(1).join(''), tokenKeys.slice(0, -1).join('')] : [];
 }

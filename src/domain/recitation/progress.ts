@@ -6,9 +6,9 @@ export type RecitationStatus = 'inProgress' | 'thresholdReached' | 'complete';
 
 interface SegmentProgress {
   segment: Segment;
-  /** The estimated number of required tokens of the text that the reader has passed. */
-  readerPosition: number;
   matchCount: number;
+  /** The estimated number of required tokens between the reader and the end of `segment`. */
+  remainingCount: number;
 }
 
 /** A recognizer drops up to this many consecutive words of a faithful reading. */
@@ -58,26 +58,31 @@ export function getSegmentProgress(
   alignment: Alignment,
   spokenCount: number,
 ): SegmentProgress {
-  const { segment, positionRange, spokenRange } = alignment.match;
-  const readerPosition = positionRange.end + spokenCount - spokenRange.end;
-  const nextSegment = target.segments[segment.index + 1];
-  return nextSegment && hasReachedThreshold(alignment) && readerPosition >= segment.endPosition
-    ? { segment: nextSegment, readerPosition, matchCount: 0 }
-    : { segment, readerPosition, matchCount: alignment.segmentMatchCount };
+  const { match, segmentMatchCount } = alignment;
+  const readerPosition = match.positionRange.end + spokenCount - match.spokenRange.end;
+  const isFinished = hasReachedThreshold(alignment) && readerPosition >= match.segment.endPosition;
+  const segment = (isFinished ? target.segments[match.segment.index + 1] : null) ?? match.segment;
+  return {
+    segment,
+    matchCount: segment === match.segment ? segmentMatchCount : 0,
+    remainingCount: Math.max(0, segment.endPosition - readerPosition),
+  };
 }
 
 export function isRepeatNeeded(target: Target, state: AlignmentState): boolean {
   const { best, current, spokenCount } = state;
   const isReadingAgain =
     spokenCount - current.match.spokenRange.end <= MAX_MISRECOGNIZED_TOKEN_COUNT &&
-    !hasEndedBelowThreshold(getSegmentProgress(target, current, spokenCount));
+    canReachThreshold(getSegmentProgress(target, current, spokenCount));
   return hasEndedBelowThreshold(getSegmentProgress(target, best, spokenCount)) && !isReadingAgain;
 }
 
-function hasEndedBelowThreshold({ segment, readerPosition, matchCount }: SegmentProgress): boolean {
-  const remainingCount = Math.max(0, segment.endPosition - readerPosition);
-  if (matchCount === 0) return remainingCount === 0;
-  return (
-    remainingCount <= MAX_DROPPED_TOKEN_COUNT && matchCount + remainingCount < segment.minMatchCount
-  );
+function hasEndedBelowThreshold(progress: SegmentProgress): boolean {
+  // Without a match, a filler word before a text of three words would count as a reading.
+  const toleratedCount = progress.matchCount > 0 ? MAX_DROPPED_TOKEN_COUNT : 0;
+  return progress.remainingCount <= toleratedCount && !canReachThreshold(progress);
+}
+
+function canReachThreshold({ segment, matchCount, remainingCount }: SegmentProgress): boolean {
+  return matchCount + remainingCount >= segment.minMatchCount;
 }

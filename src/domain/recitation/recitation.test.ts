@@ -152,6 +152,8 @@ describe('word matching', () => {
     ['Savior', 'saviour'],
     ['Jew', 'Jews'],
     ['reign', 'rain'],
+    ['I', 'eye'],
+    ['too', '2'],
     ['their', "they're"],
     ['I’ll', 'I will'],
     ['won’t', 'will not'],
