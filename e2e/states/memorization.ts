@@ -76,7 +76,7 @@ export const MEMORIZATION_STATES: ScreenState[] = [
     name: 'learn-unavailable',
     open: async (app) => {
       await app.start({ path: '/learn/custom/deleted' });
-      await app.waitForText('nothing to learn');
+      await app.waitForText('Nothing to learn');
     },
   },
   { name: 'learn-loading', open: (app) => openWithoutText(app, 'hang') },

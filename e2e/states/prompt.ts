@@ -33,7 +33,7 @@ interface PromptOptions {
   changeDevice?: Parameters<AppDriver['changeDevice']>[0];
 }
 
-async function openPrompt(app: AppDriver, options: PromptOptions = {}) {
+export async function openPrompt(app: AppDriver, options: PromptOptions = {}) {
   const { hour = 7, passageId = 'PSA-118-24', prayer, settings, changeDevice } = options;
   const textRef = prayer ? { kind: 'custom', id: 'prayer-1' } : { kind: 'library', id: passageId };
   await app.start({ customPrayers: [prayer ?? {}], schedules: [{ hour, textRef }], settings });

@@ -1,13 +1,13 @@
 import type { DatabaseConnection } from '../database/connection';
 import { isOccurrenceSnoozed } from '../domain/scheduling/past-occurrences';
 import type { CompletionMethod, Session } from '../domain/scheduling/session';
-import { joinLines, splitLines, type PrayerText } from '../domain/text/prayer-text';
+import type { PrayerText } from '../domain/text/prayer-text';
 import type { Dependencies } from './dependencies';
 import { openDueSession } from './scheduling/due-session';
 import { getSchedulingState } from './scheduling/scheduling-state';
 import { completeSession, getSession, skipSession } from './scheduling/sessions';
+import { listSessionLines } from './session-lines';
 import { getSettings } from './settings';
-import { findPrayerText } from './texts';
 
 export interface PromptText extends Omit<PrayerText, 'textRef'> {
   /** True for a custom prayer, which must not appear above the lock screen. */
@@ -23,7 +23,7 @@ interface UnsavedEnding {
 
 const unsavedEndings = new WeakMap<DatabaseConnection, UnsavedEnding>();
 
-/** Returns the session's snapshot, with the passage's line styles if its text is unchanged. */
+/** Returns the snapshot of an open session, or null. */
 export async function findPromptText(
   dependencies: Dependencies,
   sessionId: string,
@@ -31,13 +31,11 @@ export async function findPromptText(
   const session = await getSession(dependencies, sessionId);
   if (session?.state !== 'open') return null;
 
-  const { textRef, titleSnapshot, textSnapshot, localeSnapshot } = session;
+  const { textRef, titleSnapshot, localeSnapshot } = session;
   const isScripture = textRef.kind === 'library';
-  const passage = isScripture ? await findPrayerText(dependencies, textRef) : null;
-  const isPassageUnchanged = passage !== null && joinLines(passage.lines) === textSnapshot;
   return {
     title: titleSnapshot,
-    lines: isPassageUnchanged ? passage.lines : splitLines(textSnapshot),
+    lines: await listSessionLines(dependencies, session),
     // An imported session can lack its locale, and a null locale would mark it as Scripture.
     locale: isScripture ? null : (localeSnapshot ?? (await getSettings(dependencies)).locale),
     isPrivate: !isScripture,

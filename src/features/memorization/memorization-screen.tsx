@@ -38,7 +38,7 @@ export function MemorizationScreen(): ReactElement {
         <ScrollContent>
           <EmptyState
             skyPhases={['dusk']}
-            title="There is nothing to learn here"
+            title="Nothing to learn here"
             message={
               text ? 'This prayer has no words to say aloud.' : 'This text is not on this phone.'
             }

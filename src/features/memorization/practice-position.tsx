@@ -69,7 +69,7 @@ export function PracticePosition({
 const styles = StyleSheet.create({
   container: {
     ...COLUMN_STYLE,
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xxl,
     paddingTop: SPACING.sm,
   },

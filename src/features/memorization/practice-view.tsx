@@ -27,6 +27,10 @@ const HINT_OPTIONS: readonly { value: HintLevel; label: string }[] = [
   { value: 'none', label: 'None' },
 ];
 
+function getInstruction(hintLevel: HintLevel): string {
+  return hintLevel === 'all' ? 'Hear each line, then say it back.' : 'Tap a hidden word to see it.';
+}
+
 interface PracticeViewProps {
   text: PrayerText;
   practiceLines: readonly string[];
@@ -51,9 +55,16 @@ export function PracticeView({
   const isPlaying = playback.status === 'playing';
 
   const header = (
-    <SkyHeader title={title} onBack={closeScreen}>
-      <ListenButton isPlaying={isPlaying} onStart={practice.replayLine} onStop={playback.stop} />
-    </SkyHeader>
+    <>
+      <SkyHeader title={title} onBack={closeScreen}>
+        <ListenButton isPlaying={isPlaying} onStart={practice.replayLine} onStop={playback.stop} />
+      </SkyHeader>
+      <PracticePosition
+        fraction={lineIndex / practiceLines.length}
+        caption={practiceLines[lineIndex - 1] ?? getInstruction(hintLevel)}
+        onPrevious={lineIndex > 0 ? () => selectLine(lineIndex - 1) : undefined}
+      />
+    </>
   );
   const footer = (
     <>
@@ -69,7 +80,7 @@ export function PracticeView({
           onPress={() => selectLine(lineIndex + 1)}
         />
       </RoundControlRow>
-      <RecitationNote recitation={recitation} alternative="Say each line, then tap to go on." />
+      <RecitationNote recitation={recitation} alternative="You can tap to go on." />
       <View style={styles.hintControl}>
         <SegmentedControl
           label="How much text shows"
@@ -83,11 +94,6 @@ export function PracticeView({
 
   return (
     <SkyLayout header={header} footer={footer}>
-      <PracticePosition
-        fraction={lineIndex / practiceLines.length}
-        caption={practiceLines[lineIndex - 1] ?? getInstruction(hintLevel)}
-        onPrevious={lineIndex > 0 ? () => selectLine(lineIndex - 1) : undefined}
-      />
       <PracticeLine
         // Another line or level hides the tapped words again.
         key={`${lineIndex} ${hintLevel}`}
@@ -101,10 +107,6 @@ export function PracticeView({
       )}
     </SkyLayout>
   );
-}
-
-function getInstruction(hintLevel: HintLevel): string {
-  return hintLevel === 'all' ? 'Hear each line, then say it back.' : 'Tap a hidden word to see it.';
 }
 
 const styles = StyleSheet.create({

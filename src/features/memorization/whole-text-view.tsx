@@ -20,6 +20,12 @@ interface WholeTextViewProps {
 
 /** Follows the last line. */
 export function WholeTextView({ text, onRestart }: WholeTextViewProps): ReactElement {
+  const header = (
+    <>
+      <SkyHeader title={text.title} onBack={closeScreen} />
+      <PracticePosition fraction={1} caption="Carry these words with you." />
+    </>
+  );
   const footer = (
     <View style={styles.footer}>
       <RoundControlRow>
@@ -30,8 +36,7 @@ export function WholeTextView({ text, onRestart }: WholeTextViewProps): ReactEle
   );
 
   return (
-    <SkyLayout header={<SkyHeader title={text.title} onBack={closeScreen} />} footer={footer}>
-      <PracticePosition fraction={1} caption="Carry these words with you." />
+    <SkyLayout header={header} footer={footer}>
       <SkyText lines={text.lines} highlight={NO_HIGHLIGHT} />
     </SkyLayout>
   );

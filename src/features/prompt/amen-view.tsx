@@ -6,10 +6,11 @@ import { FadeIn } from '../../ui/fade-in';
 import { Sky } from '../../ui/sky/sky';
 import { Text } from '../../ui/text';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
-import { CELL_MAX_FONT_SCALE, MAX_FONT_SCALES } from '../../ui/typography';
+import { MAX_FONT_SCALES } from '../../ui/typography';
 import { useDependencies } from '../shared/app-dependencies';
 import { LightStatusBar } from '../shared/light-status-bar';
 import { useUserQuery } from '../shared/queries';
+import { SkyTitle } from './sky-title';
 import { useSkyPhase } from './use-sky-phase';
 
 export const AMEN_FADE_DURATION_MS = 700;
@@ -51,14 +52,7 @@ export function AmenView({ title, onClose }: AmenViewProps): ReactElement {
     <View
       style={[styles.footer, { minHeight: height * FOOTER_FRACTION, paddingBottom: insets.bottom }]}
     >
-      <Text
-        variant="label"
-        color="textMuted"
-        isCentered
-        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-      >
-        {title}
-      </Text>
+      <SkyTitle isCentered>{title}</SkyTitle>
     </View>
   );
 

@@ -1,15 +1,18 @@
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, type TextStyle } from 'react-native';
 
 import type { LineStyle, TextLine } from '../../domain/text/prayer-text';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import type { Colors } from '../../ui/tokens';
 import type { TextSpan } from './line-spans';
 import type { TextSize } from './text-size';
 
 /** The system's font scale stops here, where a long word still fits the width of a phone. */
 const MAX_SCALED_FONT_SIZE = 52;
 const UNDERLINE_ALPHA_HEX = '73';
+/** Android reads 'transparent', whose value is 0, as an undefined colour. */
+const INVISIBLE_COLOR = 'rgba(255, 255, 255, 0)';
 const LINE_GAP_EM = 0.32;
 const INDENTS_EM: Record<LineStyle, number> = { prose: 0, poetry1: 0, poetry2: 1, selah: 2 };
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
@@ -21,6 +24,19 @@ interface HighlightedLineProps extends TextSize {
   spans: readonly TextSpan[];
   hasPoetryIndent: boolean;
   onHiddenSpanPress?: (span: TextSpan) => void;
+}
+
+function getSpanStyle(kind: 'highlighted' | 'hidden', colors: Colors): TextStyle {
+  // Android ignores textDecorationColor, so it cannot underline invisible text.
+  if (kind === 'hidden' && Platform.OS === 'android') {
+    return { color: INVISIBLE_COLOR, backgroundColor: colors.surfaceMuted };
+  }
+  const underlineColor = kind === 'hidden' ? colors.text : colors.accent;
+  return {
+    color: kind === 'hidden' ? INVISIBLE_COLOR : colors.accent,
+    textDecorationLine: 'underline',
+    textDecorationColor: `${underlineColor}${UNDERLINE_ALPHA_HEX}`,
+  };
 }
 
 /** Compares `spans` by value, because every recognition result creates them anew. */
@@ -50,10 +66,6 @@ export const HighlightedLine = memo(function HighlightedLine({
   onHiddenSpanPress,
 }: HighlightedLineProps): ReactElement {
   const colors = useColors();
-  const highlightColors = {
-    color: colors.accent,
-    textDecorationColor: `${colors.accent}${UNDERLINE_ALPHA_HEX}`,
-  };
   // A no-break space keeps "O LORD" on one row.
   const lineText = line.text.replace(/\bO /g, 'O\u00A0');
   const lineStart = spans[0]?.start ?? 0;
@@ -62,16 +74,12 @@ export const HighlightedLine = memo(function HighlightedLine({
     const text = lineText.slice(span.start - lineStart, span.end - lineStart);
     if (span.kind === 'plain') return text;
 
-    return span.kind === 'highlighted' ? (
-      <NativeText key={span.start} style={[styles.highlighted, highlightColors]}>
-        {text}
-      </NativeText>
-    ) : (
+    return (
       <NativeText
         key={span.start}
         suppressHighlighting
-        onPress={() => onHiddenSpanPress?.(span)}
-        style={[styles.hidden, { backgroundColor: colors.border }]}
+        onPress={span.kind === 'hidden' ? () => onHiddenSpanPress?.(span) : undefined}
+        style={getSpanStyle(span.kind, colors)}
       >
         {text}
       </NativeText>
@@ -97,9 +105,3 @@ export const HighlightedLine = memo(function HighlightedLine({
     </Text>
   );
 }, arePropsEqual);
-
-const styles = StyleSheet.create({
-  highlighted: { textDecorationLine: 'underline' },
-  // Android reads 'transparent', whose value is 0, as an undefined colour.
-  hidden: { color: 'rgba(255, 255, 255, 0)' },
-});

@@ -70,6 +70,7 @@ export function PrayerView({
 
   const isPlaying = playback.status === 'playing';
   if (privacy.isLocked && (isPlaying || listening.isActive)) stopAudio();
+  if (saveFailure && listening.isActive) listening.cancel();
 
   if (privacy.isLocked) {
     return (

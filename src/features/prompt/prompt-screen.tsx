@@ -66,10 +66,10 @@ export function PromptScreen({ sessionId, onClose }: PromptScreenProps): ReactEl
   return (
     <View
       collapsable={false}
-      onAccessibilityEscape={isCompleted ? closePrompt : skipSession}
+      onAccessibilityEscape={isCompleted || unsavedEnding ? closePrompt : skipSession}
       style={styles.fill}
     >
-      <View aria-hidden={isCompleted} style={styles.fill}>
+      <View collapsable={false} aria-hidden={isCompleted} style={styles.fill}>
         {!isAmenOpaque && content}
       </View>
       {isCompleted && <AmenView title={title} onClose={closePrompt} />}

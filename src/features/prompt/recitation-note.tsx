@@ -41,23 +41,31 @@ export function RecitationNote({
   }, [announcement, screenReader]);
 
   if (message === null) return null;
+  const isPermissionDenied = recitation.availability === 'permissionDenied';
 
   return (
     <FadeIn key={message} style={styles.note}>
       <Text
         variant={problem ? 'caption' : 'readingItalic'}
         color={problem ? 'textMuted' : 'accent'}
-        isCentered
+        isCentered={!isPermissionDenied}
+        style={styles.message}
       >
         {message}
       </Text>
-      {recitation.availability === 'permissionDenied' && (
-        <Button label="Allow it in Settings" variant="link" onPress={openAppSettings} />
-      )}
+      {isPermissionDenied && <Button label="Allow it" variant="link" onPress={openAppSettings} />}
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: SPACING.sm, paddingHorizontal: SPACING.sm },
+  note: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+    marginTop: SPACING.sm,
+  },
+  message: { flexShrink: 1 },
 });

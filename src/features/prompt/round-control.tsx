@@ -7,8 +7,10 @@ import { Text } from '../../ui/text';
 import { RADIUS, SKY_COLORS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
+import { useIsWindowTall } from './use-is-window-tall';
 
 const CIRCLE_SIZE = 72;
+const COMPACT_CIRCLE_SIZE = 60;
 
 interface RoundControlProps {
   icon: LucideIcon;
@@ -29,6 +31,8 @@ export function RoundControl({
   onPress,
   children,
 }: RoundControlProps): ReactElement {
+  const size = useIsWindowTall() ? CIRCLE_SIZE : COMPACT_CIRCLE_SIZE;
+
   return (
     <Touchable
       role="button"
@@ -38,7 +42,9 @@ export function RoundControl({
     >
       <View>
         {children}
-        <View style={[styles.circle, isActive && styles.activeCircle]}>
+        <View
+          style={[styles.circle, { width: size, height: size }, isActive && styles.activeCircle]}
+        >
           <Icon icon={icon} color="onPrimary" size={28} />
         </View>
       </View>
@@ -65,8 +71,6 @@ const styles = StyleSheet.create({
   },
   control: { flex: 1, alignItems: 'center', gap: SPACING.md },
   circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -1,15 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
 import { COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
-import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
-
-/** Below this window height, the space under the header goes to the text. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { SkyTitle } from './sky-title';
+import { useIsWindowTall } from './use-is-window-tall';
 
 interface SkyHeaderProps {
   title: string;
@@ -20,7 +16,7 @@ interface SkyHeaderProps {
 }
 
 export function SkyHeader({ title, onBack, children }: SkyHeaderProps): ReactElement {
-  const isWindowTall = useSafeAreaFrame().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowTall = useIsWindowTall();
 
   return (
     <View
@@ -33,16 +29,9 @@ export function SkyHeader({ title, onBack, children }: SkyHeaderProps): ReactEle
       ]}
     >
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-      <Text
-        role="heading"
-        variant="label"
-        color="textMuted"
-        numberOfLines={3}
-        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-        style={styles.title}
-      >
+      <SkyTitle role="heading" numberOfLines={isWindowTall ? 4 : 2} style={styles.title}>
         {title}
-      </Text>
+      </SkyTitle>
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,12 +10,14 @@ import { LightStatusBar } from '../shared/light-status-bar';
 import { useSkyPhase } from './use-sky-phase';
 
 /** Fractions of the window's height. */
-const MIN_LANDSCAPE_FRACTION = 0.18;
-const SUN_RADIUS_FRACTION = 0.036;
-const MAX_FOOTER_FRACTION = 0.55;
+const LANDSCAPE_FRACTION = 0.18;
+const SHORT_LANDSCAPE_FRACTION = 0.13;
+const TALL_FOOTER_FRACTION = 0.3;
+const MAX_FOOTER_FRACTION = 0.5;
 
-/** Lifts the round controls partly over the hills. */
-const FOOTER_OVERLAP = 40;
+const SUN_TO_LANDSCAPE_RATIO = 0.2;
+/** Lifts the round controls partly over the hills, and keeps them clear of the sun. */
+const OVERLAP_TO_LANDSCAPE_RATIO = 0.25;
 
 interface SkyLayoutProps {
   header?: ReactNode;
@@ -30,6 +32,10 @@ export function SkyLayout({ header, children, footer }: SkyLayoutProps): ReactEl
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const [topColor] = SKY_PALETTES[phase].gradient;
+  const [footerHeight, setFooterHeight] = useState(0);
+  // A tall footer takes its space from the landscape before it takes any from the text.
+  const isFooterTall = footerHeight > height * TALL_FOOTER_FRACTION;
+  const landscapeHeight = height * (isFooterTall ? SHORT_LANDSCAPE_FRACTION : LANDSCAPE_FRACTION);
 
   return (
     <ColorsContext value={SKY_COLORS}>
@@ -38,13 +44,15 @@ export function SkyLayout({ header, children, footer }: SkyLayoutProps): ReactEl
         {header}
         <Sky
           phase={phase}
-          minLandscapeHeight={height * MIN_LANDSCAPE_FRACTION}
-          sunRadius={height * SUN_RADIUS_FRACTION}
+          minLandscapeHeight={landscapeHeight}
+          sunRadius={landscapeHeight * SUN_TO_LANDSCAPE_RATIO}
           sunX="74%"
-          footerOverlap={FOOTER_OVERLAP}
+          footerOverlap={landscapeHeight * OVERLAP_TO_LANDSCAPE_RATIO}
           footer={
             <ScrollView
               alwaysBounceVertical={false}
+              persistentScrollbar
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
               style={{ maxHeight: height * MAX_FOOTER_FRACTION, marginBottom: insets.bottom }}
               contentContainerStyle={styles.footer}
             >

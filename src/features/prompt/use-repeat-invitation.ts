@@ -11,7 +11,7 @@ const QUOTED_WORD_COUNT = 4;
 const OUTER_PUNCTUATION_PATTERN = /^\p{P}+|\p{P}+$/gu;
 
 function formatInvitation(text: string, { words, segmentWordRange }: Recitation): string {
-  if (segmentWordRange.start === 0) return 'Take your time, and say it once more.';
+  if (segmentWordRange.start === 0) return 'Take your time; say it once more.';
 
   const firstWord = words[segmentWordRange.start];
   const lastWord = words[segmentWordRange.start + QUOTED_WORD_COUNT - 1];

@@ -97,7 +97,7 @@ export function useSpeechSetupSheet(
 
   return renderSheet(
     'Use your phone’s speech service?',
-    `To follow ${languageName}, this phone may send your voice to Apple or Google. Verse Prayer never records it, and you can change your mind in Settings.`,
+    `To follow ${languageName}, this phone may send your voice to Apple or Google. Verse Prayer never records it. You can turn this off again in Settings.`,
     <>
       <Button label="Use the speech service" onPress={consentMutation.mutate} />
       {state.canDownloadModel && downloadButton}
