@@ -39,6 +39,7 @@ function isEndingAmbiguous(target: Target, best: Alignment, isFinal: boolean): b
   return joinTokens(target, segmentStart, endingStart).includes(ending);
 }
 
+/** Unmatched tokens were misrecognized, not skipped, when about as many tokens were spoken. */
 function endsWithSkip({ match, previous }: Alignment): boolean {
   if (previous === null) return false;
   const skippedCount = match.positionRange.start - previous.match.positionRange.end;

@@ -13,6 +13,7 @@ const MARKED_VERSE_NUMBER = /^(?:[[(]\d{1,3}[\])]|[⁰¹²³⁴-⁹]+)/;
 const PLAIN_VERSE_NUMBER = /^\d{1,3}(?::\d{1,3})?(?![,.]?\d|(?:st|nd|rd|th)\b)/;
 const VERSE_END = /^\s*$|\n|[.!?,;:—’”'")。，；।]\s*$/;
 const CAPITALIZED_VERSE_START = /^\d+\s*[“‘"']?\p{Lu}\p{Ll}/u;
+/** The "a" of "a hundred", which has to match the "one" that "100" expands to. */
 const ARTICLE_OF_NUMBER = /^\W?a[\s-]+(?:hundred|thousand|million)/i;
 
 /**
@@ -29,7 +30,8 @@ export function tokenizeText(
     const wordAndNextWord = text.slice(start, words[wordIndex + 1]?.end);
     const verseNumber = findVerseNumber(textBeforeWord, wordAndNextWord);
     const optionalCount = verseNumber ? tokenizeWord(verseNumber, isEnglish).length : 0;
-    const word = ARTICLE_OF_NUMBER.test(wordAndNextWord) ? 'one' : text.slice(start, end);
+    const isArticleOfNumber = isEnglish && ARTICLE_OF_NUMBER.test(wordAndNextWord);
+    const word = isArticleOfNumber ? 'one' : text.slice(start, end);
     return tokenizeWord(word, isEnglish).map((token, index) => ({
       text: token,
       wordIndex,
