@@ -1,6 +1,7 @@
 import { DAY_MS, getWallDate, HOUR_MS, MINUTE_MS, resolveWallTime } from './wall-clock';
 
 const EXPIRY_MS = 12 * HOUR_MS;
+const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
 
 interface ModelSchedule {
   /** Unique, and the only way in which the simulation identifies a notification's schedule. */
@@ -30,7 +31,7 @@ export class ReferenceModel {
   private snooze = { key: '', endTime: -Infinity };
   private openSessions: { prompt: ExpectedPrompt; openedAt: number }[] = [];
   private readonly answeredKeys = new Set<string>();
-  /** The time at which each prompt was found to be over without an answer. */
+  /** The time at which each prompt was first found to be over without an answer. */
   private readonly expiryTimes = new Map<string, number>();
 
   /** Returns the prompts after `startTime`, up to and including `endTime`, that need a trigger. */
@@ -61,9 +62,7 @@ export class ReferenceModel {
 
   /** Returns the prompt that the app must show when it is open at `time`. */
   openSession(zone: string, time: number): ExpectedPrompt | null {
-    for (const { key } of this.listPrompts(zone, time - EXPIRY_MS, time).slice(0, -1)) {
-      if (!this.hasOpenSession(key)) this.expiryTimes.set(key, time);
-    }
+    this.expirePrompts(zone, time);
 
     const resumedSession = this.openSessions.find(({ prompt }) => !this.isSnoozed(prompt, time));
     if (resumedSession) return resumedSession.prompt;
@@ -84,6 +83,16 @@ export class ReferenceModel {
     );
     for (const { prompt, openedAt } of expiredSessions) this.expiryTimes.set(prompt.key, openedAt);
     this.openSessions = this.openSessions.filter((session) => !expiredSessions.includes(session));
+  }
+
+  private expirePrompts(zone: string, time: number): void {
+    const latestKey = this.listPrompts(zone, time - EXPIRY_MS, time).at(-1)?.key;
+    // No zone change can make an earlier prompt recent enough to be due.
+    const startTime = time - EXPIRY_MS - MAX_ZONE_DIFFERENCE_MS;
+
+    for (const { key } of this.listUnansweredPrompts(zone, startTime, time)) {
+      if (key !== latestKey && !this.expiryTimes.has(key)) this.expiryTimes.set(key, time);
+    }
   }
 
   private hasOpenSession(key: string): boolean {

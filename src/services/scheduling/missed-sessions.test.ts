@@ -106,6 +106,14 @@ test('a miss that was recorded in a zone further east does not silence the local
   expect(session).toMatchObject({ state: 'open', localDate: '2027-01-09' });
 });
 
+test('westward travel does not revive a miss whose new local time has also passed', async () => {
+  await foregroundAppAt('2027-01-08T20:00');
+
+  await foregroundAppAt('2027-01-08T16:00', 'America/New_York');
+
+  expect(await openDueSession(dependencies)).toBeNull();
+});
+
 describe('after the clock is set five years back', () => {
   beforeEach(async () => {
     await completeSessionAt(dependencies, '2027-01-08T07:00');
