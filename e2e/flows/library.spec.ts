@@ -52,3 +52,13 @@ test('keeps the scroll position of My prayers after a visit to Text Detail', asy
 
   await expect(oldestRow).toBeInViewport();
 });
+
+test('fills a small screen when a long chapter opens at a late verse', async ({ app, page }) => {
+  test.skip(!IS_WHOLE_BIBLE_INCLUDED);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.start({ path: '/bible/PSA/119?verse=105' });
+
+  await expect(app.getControl(/^Verse 105,/, 'checkbox')).toBeInViewport();
+  await expect(app.getControl(/^Verse 108,/, 'checkbox')).toBeInViewport();
+});

@@ -23,7 +23,7 @@ async function openPath(app: AppDriver, path: string, expectedText: string | Reg
 }
 
 async function searchLibrary(app: AppDriver, queryText: string, expectedText: string) {
-  await openPath(app, '/library', 'Morning');
+  await openPath(app, '/library', 'Midday');
   await app.getControl('Search', 'textbox').fill(queryText);
   await app.waitForText(expectedText);
 }
@@ -35,7 +35,7 @@ async function openPicker(app: AppDriver, path: string) {
 }
 
 const BROWSING_STATES: ScreenState[] = [
-  { name: 'library-scripture', open: (app) => openPath(app, '/library', 'Morning') },
+  { name: 'library-scripture', open: (app) => openPath(app, '/library', 'Midday') },
   {
     name: 'library-without-whole-bible',
     open: async (app) => {
@@ -72,7 +72,7 @@ const BROWSING_STATES: ScreenState[] = [
   {
     name: 'library-favourites',
     open: async (app) => {
-      await openPath(app, '/library', 'Morning');
+      await openPath(app, '/library', 'Midday');
       await app.press('Favourites', 'tab');
       await app.waitForText('Prayed in this order');
     },

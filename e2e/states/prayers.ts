@@ -27,6 +27,7 @@ async function openPrayer(app: AppDriver, prayer: object) {
   const schedules = [7, 21].map((hour) => ({ hour, textRef: PRAYER_REF }));
   await app.start({ customPrayers: [prayer], schedules, path: '/text/custom/prayer-1' });
   await app.press('No, thank you');
+  await app.page.mouse.wheel(0, -10_000);
 }
 
 async function fillNewPrayer(app: AppDriver, { title, body }: { title: string; body: string }) {

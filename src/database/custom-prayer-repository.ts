@@ -9,7 +9,7 @@ const SELECT_PRAYERS = `SELECT id, title, body, locale, created_at AS createdAt,
 const SELECT_SUMMARIES = `SELECT id, title, substr(body, 1, 400) AS bodyPrefix, created_at AS createdAt
   FROM custom_prayers`;
 
-export interface PrayerSummary extends PrayerCursor {
+interface PrayerSummary extends PrayerCursor {
   title: string;
   bodyPrefix: string;
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as InlineText, View } from 'react-native';
 
 import type {
   HeadingBlock,
@@ -55,18 +55,17 @@ export const Paragraph = memo(function Paragraph({
       {block.parts.map((part, index) => {
         const isSelected = isVerseSelected(selection, part.verse);
         return (
-          <Text
+          <InlineText
             key={index}
             role="checkbox"
             aria-label={formatVerseLabel(part)}
             aria-checked={isSelected}
-            variant="reading"
             onPress={() => onPressVerse(part.verse)}
             style={isSelected && { backgroundColor: colors.accentMuted }}
           >
             {part.startsVerse && <VerseNumber verse={part.verse} />}
             {joinLines(part.lines)}{' '}
-          </Text>
+          </InlineText>
         );
       })}
     </Text>
@@ -112,12 +111,13 @@ export const VerseLines = memo(function VerseLines({
 });
 
 function VerseNumber({ verse }: { verse: number }): ReactElement {
+  const colors = useColors();
   const digits = String(verse).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
 
   return (
-    <Text variant="reading" color="accent" style={styles.verseNumber}>
+    <InlineText style={[styles.verseNumber, { color: colors.accent }]}>
       {`${digits}\u00A0`}
-    </Text>
+    </InlineText>
   );
 }
 

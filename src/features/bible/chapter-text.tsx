@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findVerseBlockIndex, type ChapterBlock } from '../../domain/scripture/chapter-layout';
 import type { VerseSelection } from '../../domain/scripture/verse-selection';
+import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
 import { Text } from '../../ui/text';
 import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
 import { Paragraph, SectionHeading, VerseLines } from './chapter-blocks';
@@ -23,13 +24,22 @@ export function ChapterText({
   initialVerse,
   ...selectionProps
 }: ChapterTextProps): ReactElement {
-  const initialIndex = initialVerse > 1 ? findVerseBlockIndex(blocks, initialVerse) : -1;
+  const listRef = useRef<FlashListRef<ChapterBlock>>(null);
+
+  // With `initialScrollIndex`, FlashList 2.0.2 can leave the blocks after that index blank.
+  function scrollToInitialVerse(): void {
+    const index = findVerseBlockIndex(blocks, initialVerse);
+    if (initialVerse > 1 && index !== -1)
+      void listRef.current?.scrollToIndex({ index, animated: false });
+  }
 
   return (
     <FlashList
+      ref={listRef}
       data={blocks}
+      drawDistance={LIST_DRAW_DISTANCE}
       getItemType={(block) => block.type}
-      initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+      onLoad={scrollToInitialVerse}
       contentContainerStyle={{ paddingBottom: RADIUS.sheet + SPACING.xl }}
       ListHeaderComponent={
         <Text variant="caption" color="textMuted" isCentered style={TEXT_COLUMN_STYLE}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { findBook } from '../../domain/scripture/books';
 import type { ChapterRef } from '../../domain/scripture/chapter';
 import { formatChapterReference } from '../../domain/scripture/reference';
+import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
@@ -30,6 +31,7 @@ export function ChaptersScreen(): ReactElement {
       <View style={styles.column}>
         <FlashList
           data={Array.from({ length: book.chapterCount }, (_, index) => index + 1)}
+          drawDistance={LIST_DRAW_DISTANCE}
           numColumns={COLUMN_COUNT}
           renderItem={({ item }) => <ChapterCell bookCode={bookCode} chapter={item} />}
           contentContainerStyle={styles.grid}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
+import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
@@ -51,6 +52,7 @@ export function TextList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      drawDistance={LIST_DRAW_DISTANCE}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
       onEndReached={onEndReached}

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -18,6 +17,7 @@ import { SPACING } from '../../ui/tokens';
 import { closeScreen } from '../shared/navigation';
 import { useServiceMutation } from '../shared/queries';
 import { SaveFailureSheet } from '../shared/save-failure-sheet';
+import { createSchemaResolver } from '../shared/schema-resolver';
 import { UnsavedChangesGuard } from '../shared/unsaved-changes-guard';
 import { useSettings } from '../shared/use-settings';
 import { DeletePrayerButton } from './delete-prayer-button';
@@ -34,7 +34,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
   const { backupEnabled } = useSettings();
   const { control, formState, handleSubmit, setFocus } = useForm<CustomPrayerInput>({
     defaultValues: initialValues,
-    resolver: valibotResolver(customPrayerInputSchema),
+    resolver: createSchemaResolver(customPrayerInputSchema),
   });
   const saveMutation = useServiceMutation((dependencies, input: CustomPrayerInput) =>
     saveCustomPrayer(dependencies, prayerId, input),
@@ -49,7 +49,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
 
   // Navigating in an effect lets the guard see that nothing is unsaved first.
   useEffect(() => {
-    if (isDeleted) router.dismissAll();
+    if (isDeleted) router.dismissTo('/library');
     else if (isSaved && isNew) router.replace(`/text/custom/${prayerId}`);
     else if (isSaved) closeScreen();
   }, [isDeleted, isSaved, isNew, prayerId]);

@@ -6,7 +6,8 @@ import type { Collection } from '../../../domain/scripture/collections';
 import { Icon } from '../../../ui/icon';
 import { SkyWindow } from '../../../ui/sky/sky-window';
 import { Text } from '../../../ui/text';
-import { COLUMN_STYLE, SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
+import { useColors } from '../../../ui/theme';
+import { COLUMN_STYLE, RADIUS, SCREEN_MARGIN, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { Chip } from '../chip';
 import { getCollectionSkyPhase } from '../collection-sky';
@@ -14,7 +15,7 @@ import { useTextOption } from '../text-picker-context';
 
 const WINDOW_WIDTH = 104;
 /** The largest scale at which "Morning" fits `WINDOW_WIDTH`. */
-const WINDOW_MAX_FONT_SCALE = 1.4;
+const WINDOW_MAX_FONT_SCALE = 1.3;
 
 /** The collections by hour as arched windows, above the collections by need as chips. */
 export function CollectionCarousels({
@@ -43,6 +44,7 @@ export function CollectionCarousels({
 }
 
 function CollectionButton({ collection }: { collection: Collection }): ReactElement {
+  const { primary, background } = useColors();
   const { tag, title, group } = collection;
   const { isSelected, onPress } = useTextOption({ kind: 'rotate', id: null, collectionTag: tag });
   const label = isSelected ? `${title} collection, Chosen` : `${title} collection`;
@@ -56,17 +58,20 @@ function CollectionButton({ collection }: { collection: Collection }): ReactElem
   return (
     <Touchable role="button" aria-label={label} onPress={onPress}>
       <SkyWindow phase={getCollectionSkyPhase(tag)} width={WINDOW_WIDTH}>
-        <View style={styles.caption}>
-          {isSelected && <Icon icon={Check} color="accent" size={16} />}
-          <Text
-            variant="section"
-            maxFontSizeMultiplier={WINDOW_MAX_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        </View>
+        <Text
+          variant="section"
+          isCentered
+          maxFontSizeMultiplier={WINDOW_MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
       </SkyWindow>
+      {isSelected && (
+        <View style={[styles.checkmark, { backgroundColor: primary, borderColor: background }]}>
+          <Icon icon={Check} color="onPrimary" size={18} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -74,13 +79,13 @@ function CollectionButton({ collection }: { collection: Collection }): ReactElem
 const styles = StyleSheet.create({
   container: { ...COLUMN_STYLE, paddingHorizontal: 0, gap: SPACING.sm },
   carousel: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.xs,
-    paddingBottom: SPACING.xs,
+  title: { fontSize: 18, lineHeight: 26, paddingBottom: SPACING.xs },
+  checkmark: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: SPACING.xs,
+    borderWidth: 3,
+    borderRadius: RADIUS.pill,
   },
-  title: { fontSize: 18, lineHeight: 26 },
 });

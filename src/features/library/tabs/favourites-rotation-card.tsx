@@ -13,7 +13,7 @@ export function FavouritesRotationCard(): ReactElement {
       <RotationRow
         rotationRef={FAVOURITES_ROTATION_REF}
         title="Rotate through my favourites"
-        subtitle="The next one each time you pray"
+        subtitle="The next one each time"
         leading={<Icon icon={Repeat} color="accent" />}
       />
     </Card>

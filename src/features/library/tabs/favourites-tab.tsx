@@ -31,7 +31,7 @@ export function FavouritesTab({
         <EmptyState
           skyPhases={['dusk']}
           title="No favourites yet"
-          message="Open a passage or prayer in the Library and tap its heart. A prayer time can then take your favourites in turn."
+          message="Tap the heart on any passage or prayer in the Library."
         >
           <Button label="Browse Scripture" variant="secondary" onPress={onBrowseScripture} />
         </EmptyState>

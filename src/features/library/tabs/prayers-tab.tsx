@@ -43,7 +43,7 @@ export function PrayersTab(): ReactElement {
           message={
             isInPicker
               ? 'Write it under My prayers in the Library, and it will appear here.'
-              : 'Words of your own, a prayer handed down, or a verse in the translation you love.'
+              : 'Any words that you love to pray.'
           }
         >
           {!isInPicker && <AddPrayerButton />}

@@ -3,33 +3,20 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BOOKS } from '../../../domain/scripture/books';
-import type { PassagePreview } from '../../../domain/scripture/passage';
-import { convertPassagePreview } from '../../../domain/text/text-preview';
-import {
-  isWholeBibleIncluded,
-  listCollections,
-  listCuratedPassages,
-} from '../../../services/scripture';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { ButtonRow } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { COLUMN_STYLE, SPACING } from '../../../ui/tokens';
-import { useLibraryQuery } from '../../shared/queries';
 import { QueryFallback } from '../../shared/query-fallback';
-import { TextList, type TextSection } from '../text-list';
+import { TextList } from '../text-list';
 import { useIsInPicker } from '../text-picker-context';
 import { CollectionCarousels } from './collection-carousels';
 import { FavouritesRotationCard } from './favourites-rotation-card';
+import type { CurationQuery } from './use-curation';
 
-export function ScriptureTab(): ReactElement {
+export function ScriptureTab({ curationQuery }: { curationQuery: CurationQuery }): ReactElement {
   const isInPicker = useIsInPicker();
-  const curationQuery = useLibraryQuery(['curation'], async (dependencies) => ({
-    hasWholeBible: await isWholeBibleIncluded(dependencies),
-    collections: await listCollections(dependencies),
-    sections: groupByBook(await listCuratedPassages(dependencies)),
-  }));
   if (curationQuery.data === undefined) return <QueryFallback query={curationQuery} />;
 
   const { hasWholeBible, collections, sections } = curationQuery.data;
@@ -78,13 +65,6 @@ function WholeBibleLink({ isIncluded }: { isIncluded: boolean }): ReactElement {
       />
     </Card>
   );
-}
-
-function groupByBook(passages: readonly PassagePreview[]): TextSection[] {
-  return BOOKS.map((book) => ({
-    heading: { title: book.name, variant: 'section' },
-    rows: passages.filter(({ bookCode }) => bookCode === book.code).map(convertPassagePreview),
-  }));
 }
 
 const styles = StyleSheet.create({

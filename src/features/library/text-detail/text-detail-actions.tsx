@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Clock from 'lucide-react-native/icons/clock';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function TextDetailActions({ text, playback }: TextDetailActionsProps): R
   const hasWords = useMemo(() => hasRecitableWords(joinLines(lines)), [lines]);
   const listenAction =
     playback.status === 'playing'
-      ? { icon: Square, label: 'Stop', onPress: playback.stop }
+      ? { icon: CircleStop, label: 'Stop', onPress: playback.stop }
       : { icon: Volume2, label: 'Listen', onPress: playback.start };
 
   return (
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
+    minWidth: 76,
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
