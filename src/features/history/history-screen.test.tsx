@@ -117,7 +117,7 @@ test('follows the clock into a new month', async () => {
 
   await runAndSettle(() => clock.setLocalTime('2027-02-01T00:00'));
 
-  expect(screen.getByText('February 2027')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'February 2027, choose a month' })).toBeVisible();
 });
 
 test('opens the text snapshot of a deleted prayer', async () => {

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -17,6 +18,9 @@ import { useRegionalPreferences } from '../shared/use-regional-preferences';
 import { CalendarDay } from './calendar-day';
 import { addMonths, listWeeks, type MonthRange } from './calendar-months';
 import { MonthSheet } from './month-sheet';
+
+/** On a narrower screen, "September 2027" would wrap beside the two buttons. */
+const MIN_WIDTH_FOR_FULL_MONTH_NAME = 360;
 
 interface MonthHeaderProps {
   month: string;
@@ -84,6 +88,7 @@ export function MonthCalendar({
 
 function MonthHeader({ month, range, onSelectMonth }: MonthHeaderProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useSafeAreaFrame().width < MIN_WIDTH_FOR_FULL_MONTH_NAME;
   const title = formatCalendarDate(month, 'monthAndYear');
 
   return (
@@ -95,7 +100,7 @@ function MonthHeader({ month, range, onSelectMonth }: MonthHeaderProps): ReactEl
         style={styles.titleButton}
       >
         <Text variant="section" maxFontSizeMultiplier={CELL_MAX_FONT_SCALE} style={styles.title}>
-          {title}
+          {isNarrow ? formatCalendarDate(month, 'shortMonthAndYear') : title}
         </Text>
         <Icon icon={ChevronDown} color="accent" size={18} />
       </Touchable>

@@ -12,7 +12,6 @@ import type { Dependencies } from '../../services/dependencies';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useServiceMutation } from '../shared/queries';
-import { SaveFailureSheet } from '../shared/save-failure-sheet';
 import { useBackupStatus } from '../shared/use-backup-status';
 
 interface FailureDescription {
@@ -44,8 +43,8 @@ const FAILURE_DESCRIPTIONS: Record<BackupFailureKind, FailureDescription> = {
   },
 };
 
-const REPEATED_FAILURE_MESSAGE =
-  'It still could not be written. Free a little space, or choose another folder in Settings.';
+const ACTION_FAILURE_MESSAGE =
+  'That did not work. Free a little space, or choose another folder in Settings.';
 
 /** Shown on Home and in Settings until a backup succeeds or backup is turned off. */
 export function BackupFailureBanner(): ReactElement | null {
@@ -56,12 +55,13 @@ export function BackupFailureBanner(): ReactElement | null {
 function FailureBanner({ failureKind }: { failureKind: BackupFailureKind }): ReactElement {
   const { title, message, actionLabel, runAction } = FAILURE_DESCRIPTIONS[failureKind];
   const actionMutation = useServiceMutation(runAction);
+  const hasActionFailed = actionMutation.isError || actionMutation.data === failureKind;
 
   return (
     <Banner
       icon={FolderSync}
       title={title}
-      message={actionMutation.data === 'writeFailed' ? REPEATED_FAILURE_MESSAGE : message}
+      message={hasActionFailed ? ACTION_FAILURE_MESSAGE : message}
     >
       <Button
         label={actionLabel}
@@ -69,7 +69,6 @@ function FailureBanner({ failureKind }: { failureKind: BackupFailureKind }): Rea
         isBusy={actionMutation.isPending}
         onPress={actionMutation.mutate}
       />
-      <SaveFailureSheet mutation={actionMutation} />
     </Banner>
   );
 }

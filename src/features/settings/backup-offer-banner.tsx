@@ -8,10 +8,9 @@ import { updateDeviceSettings } from '../../services/settings';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useServiceMutation, useUserQuery } from '../shared/queries';
-import { SaveFailureSheet } from '../shared/save-failure-sheet';
 import { useBackupStatus } from '../shared/use-backup-status';
 import { BackupFailureBanner } from './backup-failure-banner';
-import { useBackupMutation } from './backup/use-backup-mutation';
+import { DIRECTORY_ERROR_MESSAGE, useBackupMutation } from './backup/use-backup-mutation';
 
 /** Offers automatic backup during one visit to the enclosing screen, and never again. */
 export function BackupOfferBanner(): ReactElement | null {
@@ -46,8 +45,12 @@ function BackupOffer(): ReactElement | null {
   return (
     <Banner
       icon={FolderSync}
-      title="Keep a copy of your prayers?"
-      message="They are only on this phone. You can back them up to a folder now, or later in Settings."
+      title="Back up your prayers?"
+      message={
+        directoryMutation.isError
+          ? DIRECTORY_ERROR_MESSAGE
+          : 'They are only on this phone. You can do this later in Settings.'
+      }
     >
       <Button
         label="Choose a folder"
@@ -56,7 +59,6 @@ function BackupOffer(): ReactElement | null {
         onPress={directoryMutation.mutate}
       />
       <Button label="No, thank you" variant="mutedLink" onPress={() => setIsDismissed(true)} />
-      <SaveFailureSheet mutation={directoryMutation} />
     </Banner>
   );
 }

@@ -115,6 +115,15 @@ describe('backup', () => {
     expect(screen.getByRole('switch', { name: BACKUP_SWITCH_LABEL })).not.toBeChecked();
   });
 
+  test('reports a directory picker that fails', async () => {
+    const { backupStorage } = await renderSettings();
+    jest.spyOn(backupStorage, 'pickDirectory').mockRejectedValueOnce(new Error('EACCES'));
+
+    await press(BACKUP_SWITCH_LABEL, 'switch');
+
+    expect(screen.getByText(/^Nothing could be saved to that folder/)).toBeVisible();
+  });
+
   test('"Back up now" writes within the hourly limit', async () => {
     const { clock } = await renderSettings();
     await press(BACKUP_SWITCH_LABEL, 'switch');
@@ -159,7 +168,7 @@ describe('backup', () => {
 
     await press('Try again now');
 
-    expect(screen.getByText(/^It still could not be written/)).toBeVisible();
+    expect(screen.getByText(/^That did not work/)).toBeVisible();
   });
 
   test('resumes after lost access when the directory is chosen again', async () => {
@@ -195,7 +204,7 @@ describe('backup', () => {
 
 describe('backup offer', () => {
   const PRAYER_PATH = '/text/custom/prayer-1';
-  const OFFER_TITLE = 'Keep a copy of your prayers?';
+  const OFFER_TITLE = 'Back up your prayers?';
 
   async function renderOffer() {
     return renderApp(await createSeededDependencies({ customPrayers: [{}] }), PRAYER_PATH);

@@ -9,6 +9,8 @@ const DATE_PATTERNS = {
   fullDate: 'd MMMM yyyy',
   /** January 2027 */
   monthAndYear: 'MMMM yyyy',
+  /** Jan 2027 */
+  shortMonthAndYear: 'MMM yyyy',
   /** Jan */
   shortMonth: 'MMM',
 };

@@ -9,6 +9,7 @@ import {
   writeBackupNow,
 } from '../../../services/backup/automatic-backup';
 import { Card } from '../../../ui/card';
+import { ErrorMessage } from '../../../ui/error-message';
 import { SwitchRow } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { useServiceMutation } from '../../shared/queries';
@@ -20,7 +21,7 @@ import { useRegionalPreferences } from '../../shared/use-regional-preferences';
 import { ActionRow } from '../action-row';
 import { BackupFailureBanner } from '../backup-failure-banner';
 import { formatPastTime } from '../past-time-format';
-import { useBackupMutation } from './use-backup-mutation';
+import { DIRECTORY_ERROR_MESSAGE, useBackupMutation } from './use-backup-mutation';
 
 export function BackupSection(): ReactElement {
   const statusQuery = useBackupStatus();
@@ -65,7 +66,8 @@ export function BackupSection(): ReactElement {
         <QueryFallback query={statusQuery} />
       )}
       <BackupFailureBanner />
-      <SaveFailureSheet mutation={directoryMutation} />
+      {/* Not a sheet: on iOS, a picker that a closing sheet presents is dismissed with it. */}
+      {directoryMutation.isError && <ErrorMessage message={DIRECTORY_ERROR_MESSAGE} />}
       <SaveFailureSheet mutation={disableMutation} />
     </Section>
   );

@@ -5,6 +5,9 @@ import { getBackupStatus } from '../../../services/backup/backup-status';
 import type { Dependencies } from '../../../services/dependencies';
 import { useServiceMutation } from '../../shared/queries';
 
+export const DIRECTORY_ERROR_MESSAGE =
+  'Nothing could be saved to that folder. Free a little space, or choose another.';
+
 /** Runs `writeBackup`. The mutation has an error only if `BackupFailureBanner` cannot report it. */
 export function useBackupMutation(
   writeBackup: (dependencies: Dependencies) => Promise<BackupOutcome>,

@@ -59,7 +59,7 @@ function PrayerTextSample(): ReactElement {
         variant="heading"
         style={[styles.sample, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }]}
       >
-        {'Be still and know\nthat I am God.'}
+        Be still and know that I&nbsp;am God.
       </Text>
     </Sky>
   );

@@ -45,7 +45,7 @@ export function FileSummary({ file }: { file: BackupFile }): ReactElement {
   return (
     <Card>
       <View style={styles.summary}>
-        <Text variant="bodyStrong">
+        <Text variant="captionStrong" color="textMuted">
           {`Saved ${formatPastTime(summary.exportedAt, currentTime, preferences)}`}
         </Text>
         {items.map(({ icon, text }) => (
