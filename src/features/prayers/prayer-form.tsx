@@ -35,6 +35,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
   const { control, formState, handleSubmit, setFocus } = useForm<CustomPrayerInput>({
     defaultValues: initialValues,
     resolver: createSchemaResolver(customPrayerInputSchema),
+    shouldFocusError: false,
   });
   const saveMutation = useServiceMutation((dependencies, input: CustomPrayerInput) =>
     saveCustomPrayer(dependencies, prayerId, input),
@@ -42,10 +43,14 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
   const isSaved = saveMutation.isSuccess;
   const [isDeleted, setIsDeleted] = useState(false);
 
-  const submitForm = handleSubmit((input) => {
-    Keyboard.dismiss();
-    saveMutation.mutate(input);
-  });
+  const submitForm = handleSubmit(
+    (input) => {
+      Keyboard.dismiss();
+      saveMutation.mutate(input);
+    },
+    // The keyboard would cover the message below the body.
+    (errors) => (errors.title ? setFocus('title') : Keyboard.dismiss()),
+  );
 
   // Navigating in an effect lets the guard see that nothing is unsaved first.
   useEffect(() => {
