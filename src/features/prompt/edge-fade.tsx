@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   // Each extends past its edge, so that pixel rounding exposes none of the content.
   top: { top: -1, height: 32 },
-  bottom: { bottom: -1, height: 48 },
+  // Taller than a row of the largest text, so that a faded row always shows that more follows.
+  bottom: { bottom: -1, height: 76, maxHeight: '35%' },
 });
