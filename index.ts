@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { createNativeAdapters } from './src/adapters/native/adapters';
@@ -22,13 +22,13 @@ const dependencies = createDependencies({
   queryClient: createQueryClient(),
 });
 
+const MainComponent = (): ReactElement => createElement(AppRoot, { dependencies });
+const PromptComponent = (): ReactElement => createElement(PromptRoot, { dependencies });
+
 void preventAutoHideAsync();
 
-registerRootComponent(() => createElement(AppRoot, { dependencies }));
-AppRegistry.registerComponent(
-  PROMPT_COMPONENT_NAME,
-  () => () => createElement(PromptRoot, { dependencies }),
-);
+registerRootComponent(MainComponent);
+AppRegistry.registerComponent(PROMPT_COMPONENT_NAME, () => PromptComponent);
 
 // The handlers are registered here because a headless start renders no component.
 registerNotificationHandler(async (event) => {

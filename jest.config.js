@@ -31,7 +31,6 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       transform: { '\\.mjs$': 'babel-jest' },
-      resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/native/**/*.test.ts'],
     },

@@ -11,7 +11,6 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  globalSetup: './e2e/support/compile-bundle.ts',
   use: {
     baseURL: `http://localhost:${PORT}`,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
@@ -26,9 +25,9 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
-    command: `npm run dev -- --no-dev --port ${PORT}`,
+    command: `npm run preview -- --port ${PORT}`,
     port: PORT,
-    env: { BROWSER: 'none' },
+    timeout: 600_000,
     reuseExistingServer: !process.env.CI,
   },
 });

@@ -23,6 +23,11 @@
       #panel {
         display: none;
       }
+      /* A covered screen keeps its layout, as on a phone. At 0 × 0, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
 
       @media (min-width: 900px) {
         html {

@@ -22,7 +22,7 @@ test('an export restores everything from Welcome after Delete all', async ({ app
     await app.press('Continue');
     await app.press('Delete everything');
     await expect(app.getControl('Begin')).toBeVisible();
-    await page.reload();
+    await app.restart();
   });
 
   await test.step('restore the export from Welcome', async () => {

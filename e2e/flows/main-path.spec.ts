@@ -30,7 +30,8 @@ test('a scheduled verse is spoken aloud, and stays in History after a reload', a
 
   await app.press('History', 'tab');
   await expect(app.getControl('Friday 8 January, prayed')).toBeVisible();
-  await page.reload();
+  await app.restart();
+  await app.press('History', 'tab');
   await expect(app.getControl('Friday 8 January, prayed')).toBeVisible();
   await expect(app.getControl(/^John 3:16.*Spoken aloud/)).toBeVisible();
 });

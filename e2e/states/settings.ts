@@ -66,7 +66,7 @@ async function openRecovery(app: AppDriver) {
       await cache.put('/user.db', new Response('not a database '.repeat(100)));
     }),
   );
-  await app.page.reload();
+  await app.restart();
   await app.waitForText('Your prayers could not be opened');
 }
 

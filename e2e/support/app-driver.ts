@@ -45,6 +45,11 @@ export class AppDriver {
     if (path) await this.navigate(path);
   }
 
+  /** Reloads the page, which keeps only the database and the clock. */
+  async restart() {
+    await this.page.goto('/');
+  }
+
   async navigate(path: string) {
     await this.page.evaluate((href) => window.preview.router.navigate(href), path);
   }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Waits for the entrance animations. Reanimated runs them in JavaScript, with no end event. */
+/** Waits for the entrance animations. They run in JavaScript, with no end event. */
 export function waitForAnimations(page: Page) {
   return page.waitForTimeout(500);
 }

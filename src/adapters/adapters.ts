@@ -1,4 +1,5 @@
 import type { AppWindow } from './app-window';
+import type { BackButton } from './back-button';
 import type { BackupStorage } from './backup-storage';
 import type { Clock } from './clock';
 import type { DatabaseStorage } from './database-storage';
@@ -18,6 +19,7 @@ import type { WakeLock } from './wake-lock';
 /** Every device capability that the app uses. Each entry point supplies one implementation. */
 export interface Adapters {
   appWindow: AppWindow;
+  backButton: BackButton;
   backupStorage: BackupStorage;
   clock: Clock;
   createId: () => string;

@@ -23,7 +23,7 @@ export function EmptyState({ skyPhases, title, message, children }: EmptyStatePr
           <SkyWindow key={phase} phase={phase} width={skyPhases.length === 1 ? 72 : 42} />
         ))}
       </View>
-      <Text role="heading" variant="section" isCentered>
+      <Text role="heading" aria-level={1} variant="section" isCentered>
         {title}
       </Text>
       <Text color="textMuted" isCentered style={styles.message}>

@@ -1,13 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useReducedMotion, useTransitionValue } from './motion';
 
 interface FadeInProps {
   /** The distance below its final position at which the content starts. Reduced motion omits it. */
@@ -25,22 +19,15 @@ export function FadeIn({
   children,
 }: FadeInProps): ReactElement {
   const offsetY = useReducedMotion() ? 0 : startOffsetY;
-  const progress = useSharedValue(0);
+  const progress = useTransitionValue(1, durationMs, 0);
+  const translateY = useMemo(
+    () => progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] }),
+    [progress, offsetY],
+  );
 
-  useEffect(() => {
-    progress.set(
-      withTiming(1, {
-        duration: durationMs,
-        easing: Easing.out(Easing.cubic),
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
-  }, [progress, durationMs]);
-
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * offsetY }],
-  }));
-
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './text';
 import { useColors } from './theme';
 import { COLUMN_STYLE, SPACING } from './tokens';
-
-/** The distance kept between the caret and the keyboard, with room for an error and a footer. */
-const KEYBOARD_OFFSET = 120;
 
 interface ScreenProps {
   /** False when a tab bar, a footer or a list's own padding clears the home indicator. */
@@ -55,21 +51,31 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** A scrolling column of fields that keeps the caret above the keyboard. */
+/**
+ * A scrolling column of fields. Both systems scroll the caret above the keyboard: iOS through the
+ * scroll view's insets, and Android once the padding has shortened the scroll view.
+ */
 export function FormContent({ children }: { children: ReactNode }): ReactElement {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={styles.content}
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={styles.fill}
     >
-      {children}
-    </KeyboardAwareScrollView>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   title: { marginTop: SPACING.lg, marginBottom: -SPACING.sm },
   content: {
     ...COLUMN_STYLE,

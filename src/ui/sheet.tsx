@@ -1,14 +1,12 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeIn } from './fade-in';
+import { ScreenFocusContext } from './screen-focus';
 import { Text } from './text';
 import { useColors } from './theme';
 import { COLUMN_STYLE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
-
-/** False under a screen that another screen covers. A sheet would otherwise stay above both. */
-export const ScreenFocusContext = createContext(true);
 
 interface SheetFrameProps {
   title: string;
@@ -38,6 +36,7 @@ export function SheetFrame({
   return (
     <Modal
       aria-label={title}
+      // A modal window would otherwise stay above a screen that covers its own.
       visible={isScreenFocused}
       transparent
       statusBarTranslucent

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
+import { useReducedMotion, useTransitionValue } from './motion';
 import { useColors } from './theme';
 import { RADIUS } from './tokens';
 
@@ -13,15 +13,14 @@ const TOGGLE_DURATION_MS = 180;
 /** The drawing of a switch. Its parent `Touchable` has the role, the label and the state. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   const colors = useColors();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: TOGGLE_DURATION_MS }) },
-    ],
-  }));
+  const durationMs = useReducedMotion() ? 0 : TOGGLE_DURATION_MS;
+  const translateX = useTransitionValue(isOn ? THUMB_OFFSET : 0, durationMs);
 
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.switchTrack }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.switchThumb }, thumbStyle]} />
+      <Animated.View
+        style={[styles.thumb, { backgroundColor: colors.switchThumb, transform: [{ translateX }] }]}
+      />
     </View>
   );
 }

@@ -21,9 +21,12 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
+  const error = errorMessage !== undefined && <ErrorMessage message={errorMessage} />;
 
   return (
     <Section label={label}>
+      {/* The end of a multiline field can be off screen or behind the keyboard. */}
+      {inputProps.multiline && error}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
@@ -42,7 +45,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && <ErrorMessage message={errorMessage} />}
+      {!inputProps.multiline && error}
     </Section>
   );
 }

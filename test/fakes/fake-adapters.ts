@@ -2,6 +2,7 @@ import { FakeBackupStorage } from './fake-backup-storage';
 import { FakeClock } from './fake-clock';
 import {
   FakeAppWindow,
+  FakeBackButton,
   FakeHaptics,
   FakeLocalization,
   FakeScreenReader,
@@ -19,6 +20,7 @@ import { FakeSpeechSynthesizer } from './fake-speech-synthesizer';
 export function createFakeAdapters(clock = new FakeClock()) {
   return {
     appWindow: new FakeAppWindow(),
+    backButton: new FakeBackButton(),
     backupStorage: new FakeBackupStorage(),
     clock,
     fileTransfer: new FakeFileTransfer(),

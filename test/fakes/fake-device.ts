@@ -1,4 +1,5 @@
 import type { AppWindow } from '../../src/adapters/app-window';
+import type { BackButton } from '../../src/adapters/back-button';
 import type { Haptics } from '../../src/adapters/haptics';
 import type { Localization, RegionalPreferences } from '../../src/adapters/localization';
 import type { ScreenReader } from '../../src/adapters/screen-reader';
@@ -16,6 +17,20 @@ export class FakeAppWindow implements AppWindow {
 
   setAppearance(appearance: string): void {
     this.appearance = appearance;
+  }
+}
+
+export class FakeBackButton implements BackButton {
+  private readonly listeners = new Set<() => boolean>();
+
+  subscribe(listener: () => boolean): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Calls the listeners, newest first. Returns whether one consumed the press. */
+  emitPress(): boolean {
+    return [...this.listeners].reverse().some((listener) => listener());
   }
 }
 

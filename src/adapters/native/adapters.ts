@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '../adapters';
 import { appWindow } from './app-window';
+import { backButton } from './back-button';
 import { backupStorage } from './backup-storage';
 import { clock } from './clock';
 import { databaseStorage } from './database-storage';
@@ -21,6 +22,7 @@ import { wakeLock } from './wake-lock';
 export function createNativeAdapters(): Adapters {
   return {
     appWindow,
+    backButton,
     backupStorage,
     clock,
     createId: randomUUID,

@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
 import { runTransaction } from '../connection';
-import { BACKUP_TABLES } from './001-backup-tables';
-import { INITIAL_SCHEMA } from './001-initial-schema';
-import { PRAYER_SEARCH_INDEX } from './001-prayer-search-index';
+import { BACKUP_TABLES } from './001/backup-tables';
+import { USER_TABLES } from './001/user-tables';
+import { PRAYER_SEARCH_INDEX } from './001/prayer-search-index';
 
 /** The statements at index N upgrade schema version N to N + 1. A released entry never changes. */
 const MIGRATIONS: readonly (readonly string[])[] = [
-  [...INITIAL_SCHEMA, ...PRAYER_SEARCH_INDEX, ...BACKUP_TABLES],
+  [...USER_TABLES, ...PRAYER_SEARCH_INDEX, ...BACKUP_TABLES],
 ];
 
 /** Applies each pending migration in its own transaction, together with its version number. */

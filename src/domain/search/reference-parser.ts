@@ -18,7 +18,7 @@ export interface RequestedRange extends PassageRange {
   endChapter: number;
 }
 
-export interface ParsedReference {
+interface ParsedReference {
   /** The books that the query names without a chapter. */
   bookCodes: string[];
   /** Each interpretation of the query, likeliest first. */

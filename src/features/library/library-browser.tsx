@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../ui/segmented-control';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
+import { useBackButton } from '../shared/use-back-button';
 import { SearchBar } from './search/search-bar';
 import { SearchExamples } from './search/search-examples';
 import { SearchResultList } from './search/search-result-list';
@@ -32,6 +32,11 @@ export function LibraryBrowser({ header, windowOffsetY }: LibraryBrowserProps): 
   const isSearching = queryText !== null;
   // Subscribed here, so that the passages stay cached during a search and on the other tabs.
   const curationQuery = useCuration();
+
+  useBackButton(() => {
+    Keyboard.dismiss();
+    setQueryText(null);
+  }, isSearching);
 
   function renderContent(): ReactElement {
     if (queryText?.trim()) return <SearchResultList queryText={queryText} />;

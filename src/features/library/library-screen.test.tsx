@@ -183,3 +183,13 @@ describe('text picker', () => {
     expect(textRef).toEqual({ kind: 'custom', id: 'prayer-1' });
   });
 });
+
+test('the back button ends a search before it leaves the Library', async () => {
+  const { backButton } = await renderLibrary();
+  await typeText('Search', 'be still');
+
+  await runAndSettle(() => backButton.emitPress());
+
+  expect(screen.getByRole('tab', { name: 'Scripture' })).toBeVisible();
+  expect(backButton.emitPress()).toBe(false);
+});

@@ -80,6 +80,8 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
           control={control}
           placeholder="Write or paste the words you want to pray"
           multiline
+          // iOS scrolls the form to the caret only when the field grows instead of scrolling.
+          scrollEnabled={false}
           style={styles.bodyInput}
         />
         <PrayerLanguageField control={control} />
@@ -104,8 +106,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
 }
 
 const styles = StyleSheet.create({
-  // A longer text scrolls inside the field, which keeps its message and its counter in view.
-  bodyInput: { minHeight: 260, maxHeight: 340 },
+  bodyInput: { minHeight: 300 },
   privacyNote: {
     flexDirection: 'row',
     alignItems: 'center',

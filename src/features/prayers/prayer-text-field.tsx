@@ -59,7 +59,11 @@ export function PrayerTextField({
         {...inputProps}
       />
       {characterCount >= maxLength * COUNTER_THRESHOLD && (
-        <Text variant="caption" color="textMuted" style={styles.counter}>
+        <Text
+          variant="caption"
+          color={characterCount > maxLength ? 'danger' : 'textMuted'}
+          style={styles.counter}
+        >
           {`${formatCount(characterCount)} of ${formatCount(maxLength)}`}
         </Text>
       )}

@@ -1,13 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Mic from 'lucide-react-native/icons/mic';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
+import { useReducedMotion } from '../../ui/motion';
 import { RADIUS, SKY_COLORS } from '../../ui/tokens';
 import { RoundControl } from './round-control';
 import type { LiveRecitation } from './use-recitation';
@@ -20,17 +16,20 @@ const RINGS = [
 
 interface VolumeRingProps {
   ring: (typeof RINGS)[number];
-  volume: SharedValue<number>;
+  volume: Animated.Value;
 }
 
 /** Follows `volume` on the UI thread. With reduced motion only its opacity does. */
 const VolumeRing = memo(function VolumeRing({ ring, volume }: VolumeRingProps): ReactElement {
   const { scale, opacity } = ring;
   const addedScale = useReducedMotion() ? 0 : ring.addedScale;
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: opacity * (1 + volume.get() / 2),
-    transform: [{ scale: scale + addedScale * volume.get() }],
-  }));
+  const inputRange = [0, 1];
+  const animatedStyle = {
+    opacity: volume.interpolate({ inputRange, outputRange: [opacity, 1.5 * opacity] }),
+    transform: [
+      { scale: volume.interpolate({ inputRange, outputRange: [scale, scale + addedScale] }) },
+    ],
+  };
 
   return <Animated.View style={[StyleSheet.absoluteFill, styles.ring, animatedStyle]} />;
 });

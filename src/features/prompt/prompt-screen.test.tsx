@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { renderPrompt, TEN_WORD_PRAYER } from '../../../test/prompt-helpers';
 import {
@@ -94,12 +93,9 @@ describe('ending', () => {
   });
 
   test('captures the back button', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderPrompt();
+    const { backButton } = await renderPrompt();
 
-    const [, lastListener] = addEventListener.mock.lastCall;
-
-    expect(lastListener()).toBe(true);
+    expect(backButton.emitPress()).toBe(true);
   });
 });
 

@@ -1,9 +1,9 @@
-import { use, useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { findPromptText } from '../../services/prompt';
-import { ScreenFocusContext } from '../../ui/sheet';
 import { useLibraryQuery } from '../shared/queries';
+import { useBackButton } from '../shared/use-back-button';
 import { AMEN_FADE_DURATION_MS, AmenView } from './amen-view';
 import { PrayerView } from './prayer-view';
 import { SaveFailureFooter } from './save-failure-footer';
@@ -32,16 +32,10 @@ export function PromptScreen({ sessionId, onClose }: PromptScreenProps): ReactEl
     onClose,
   );
   const isAmenOpaque = useHasRemainedTrue(isCompleted, AMEN_FADE_DURATION_MS);
-  const isScreenFocused = use(ScreenFocusContext);
 
-  const handleBackPress = useEffectEvent(() => {
+  useBackButton(() => {
     if (isCompleted) closePrompt();
-    return isScreenFocused;
   });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   const skipSession = (): void => endSession('skip');
   const title = text && !privacy.isHidden ? text.title : 'A time to pray';

@@ -1,8 +1,8 @@
 import { createRef, useEffect, useMemo, useRef, type RefObject } from 'react';
 import type { ScrollView, Text, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { IndexRange } from '../../domain/recitation/words';
+import { useReducedMotion } from '../../ui/motion';
 
 /** Recognition lags behind the reader, so most of the viewport shows the text that follows. */
 const VIEWPORT_FRACTION_ABOVE_OFFSET = 0.25;

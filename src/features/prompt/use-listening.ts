@@ -1,21 +1,17 @@
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { Animated } from 'react-native';
 
 import type { RecognitionResult } from '../../domain/recitation/transcript';
 import type { SpeechText } from '../../domain/speech/speech-text';
 import { startAuthorizedListening } from '../../services/speech/authorized-listening';
 import type { ListeningOutcome } from '../../services/speech/listening';
-import { ScreenFocusContext } from '../../ui/sheet';
+import { animateValue } from '../../ui/motion';
+import { ScreenFocusContext } from '../../ui/screen-focus';
 import { useDependencies } from '../shared/app-dependencies';
 import { useIsForeground } from '../shared/use-is-foreground';
 
 /** Longer than the interval between two volume events, so the level moves continuously. */
-const VOLUME_TIMING = { duration: 240, reduceMotion: ReduceMotion.Never };
+const VOLUME_TRANSITION_MS = 240;
 
 type ListeningState = { status: 'idle' | 'starting' | 'listening' } | ListeningOutcome;
 
@@ -24,7 +20,7 @@ export interface Listening {
   /** The microphone is open or about to open. */
   isActive: boolean;
   /** Between 0 and 1. A change causes no render. */
-  volume: SharedValue<number>;
+  volume: Animated.Value;
   start: () => void;
   /** Closes the microphone. The status becomes `stopped` after the last result. */
   stop: () => void;
@@ -50,7 +46,7 @@ export function useListening({ text, locale }: SpeechText, handlers: ListeningHa
   const isForeground = useIsForeground();
   const [state, setState] = useState<ListeningState>({ status: 'idle' });
   const stopActivityRef = useRef<() => void>(null);
-  const volume = useSharedValue(0);
+  const [volume] = useState(() => new Animated.Value(0));
   const isActive = state.status === 'starting' || state.status === 'listening';
 
   if (!use(ScreenFocusContext) && isActive) setState({ status: 'idle' });
@@ -62,7 +58,6 @@ export function useListening({ text, locale }: SpeechText, handlers: ListeningHa
     handlers.onStart();
   });
   const handleResult = useEffectEvent(handlers.onResult);
-  const setVolume = useEffectEvent((level: number) => volume.set(withTiming(level, VOLUME_TIMING)));
 
   useEffect(() => {
     if (!isActive) return;
@@ -78,11 +73,11 @@ export function useListening({ text, locale }: SpeechText, handlers: ListeningHa
       onResult(result) {
         if (!isCancelled) handleResult(result);
       },
-      onVolume: (level) => setVolume(level),
+      onVolume: (level) => animateValue(volume, level, VOLUME_TRANSITION_MS),
     });
     stopActivityRef.current = activity.stop;
     void activity.outcome.then((outcome) => {
-      setVolume(0);
+      volume.setValue(0);
       if (!isCancelled) setState(outcome);
     });
 
@@ -91,7 +86,7 @@ export function useListening({ text, locale }: SpeechText, handlers: ListeningHa
       stopActivityRef.current = null;
       activity.stop();
     };
-  }, [dependencies, isActive, locale, text]);
+  }, [dependencies, isActive, locale, text, volume]);
 
   return {
     state,

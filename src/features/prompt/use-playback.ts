@@ -2,7 +2,7 @@ import { use, useEffect, useEffectEvent, useState } from 'react';
 
 import type { SpeechText } from '../../domain/speech/speech-text';
 import { startPlayback, type PlaybackOutcome } from '../../services/speech/playback';
-import { ScreenFocusContext } from '../../ui/sheet';
+import { ScreenFocusContext } from '../../ui/screen-focus';
 import { useDependencies } from '../shared/app-dependencies';
 import { NO_HIGHLIGHT, type TextHighlight } from './highlighted-text';
 

@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScheduleInput } from '../../domain/scheduling/schedule';
+import { deleteSchedule } from '../../services/scheduling/schedules';
 import { Button } from '../../ui/button';
 import { ErrorMessage } from '../../ui/error-message';
 import { FormContent, Screen } from '../../ui/screen';
@@ -11,15 +10,21 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useColors } from '../../ui/theme';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
+import { DeleteButton } from '../shared/delete-button';
 import { closeScreen } from '../shared/navigation';
 import { UnsavedChangesGuard } from '../shared/unsaved-changes-guard';
-import { DeleteScheduleButton } from './delete-schedule-button';
 import { ReminderFields } from './reminder-fields';
-import { ScheduleEditorHeader } from './schedule-loading-screen';
+import { ScheduleEditorHeader } from './schedule-editor-header';
 import { ScheduleTextField } from './schedule-text-field';
 import { TimeField } from './time-field';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useScheduleForm, type ScheduleFormState } from './use-schedule-form';
 import { WeekdayField } from './weekday-field';
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this prayer time?',
+  message: 'Its reminders will stop. History keeps what you have prayed.',
+};
 
 interface ScheduleFormProps {
   /** Null for a new schedule. */
@@ -31,6 +36,7 @@ export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): 
   const form = useScheduleForm(scheduleId, initialValues);
   const { values, errorMessages, updateValues } = form;
   const [isDeleted, setIsDeleted] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isFinished = form.isSaved || isDeleted;
 
   // Closing in an effect lets the guard see that nothing is unsaved first.
@@ -40,7 +46,7 @@ export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): 
 
   return (
     <Screen>
-      <ScheduleEditorHeader />
+      <ScheduleEditorHeader onSave={isKeyboardVisible ? form.submitForm : undefined} />
       <FormContent>
         <TimeField time={values} errorMessage={errorMessages.time} onChange={updateValues} />
         <WeekdayField
@@ -63,7 +69,12 @@ export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): 
           onChangeText={(name) => updateValues({ name })}
         />
         {scheduleId !== null && (
-          <DeleteScheduleButton scheduleId={scheduleId} onDeleted={() => setIsDeleted(true)} />
+          <DeleteButton
+            label="Delete this time"
+            confirmation={DELETE_CONFIRMATION}
+            deleteRecord={(dependencies) => deleteSchedule(dependencies, scheduleId)}
+            onDeleted={() => setIsDeleted(true)}
+          />
         )}
       </FormContent>
       <SaveFooter form={form} />
@@ -74,14 +85,10 @@ export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): 
 
 function SaveFooter({ form }: { form: ScheduleFormState }): ReactElement {
   const { background, border } = useColors();
-  const insets = useSafeAreaInsets();
   const { save: saveMessage, ...fieldMessages } = form.errorMessages;
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      style={[styles.footer, { backgroundColor: background, borderColor: border }]}
-    >
+    <View style={[styles.footer, { backgroundColor: background, borderColor: border }]}>
       <View style={styles.footerColumn}>
         {saveMessage !== undefined && <ErrorMessage message={saveMessage} />}
         {Object.values(fieldMessages).some(Boolean) && (
@@ -91,7 +98,7 @@ function SaveFooter({ form }: { form: ScheduleFormState }): ReactElement {
         )}
         <Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />
       </View>
-    </KeyboardStickyView>
+    </View>
   );
 }
 

@@ -1,18 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Screen } from '../../ui/screen';
-import { HeaderButton, ScreenHeader } from '../../ui/screen-header';
-import { closeScreen } from '../shared/navigation';
 import { QueryFallback } from '../shared/query-fallback';
-
-export function ScheduleEditorHeader(): ReactElement {
-  return (
-    <ScreenHeader
-      title="Prayer time"
-      leading={<HeaderButton label="Cancel" onPress={closeScreen} />}
-    />
-  );
-}
+import { ScheduleEditorHeader } from './schedule-editor-header';
 
 export function ScheduleLoadingScreen({
   query,

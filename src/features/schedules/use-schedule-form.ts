@@ -1,5 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import {
   MAX_SCHEDULE_COUNT,
@@ -10,6 +10,7 @@ import {
 import { ScheduleError } from '../../domain/scheduling/schedule-changes';
 import { saveSchedule } from '../../services/scheduling/schedules';
 import { useServiceMutation } from '../shared/queries';
+import { createSchemaResolver } from '../shared/schema-resolver';
 
 /** The message to show beside each field, and beside Save. */
 type ErrorMessages = Partial<Record<'name' | 'time' | 'weekdays' | 'save', string>>;
@@ -44,7 +45,7 @@ export function useScheduleForm(
 ): ScheduleFormState {
   const { control, formState, handleSubmit, setValues, trigger } = useForm<ScheduleInput>({
     defaultValues: initialValues,
-    resolver: valibotResolver(scheduleInputSchema),
+    resolver: createSchemaResolver(scheduleInputSchema),
   });
   const values = useWatch({ control, compute: (currentValues: ScheduleInput) => currentValues });
   const saveMutation = useServiceMutation((dependencies, input: ScheduleInput) =>
@@ -67,6 +68,10 @@ export function useScheduleForm(
       setValues(changes, { shouldDirty: true });
       if (isSubmitted) void trigger();
     },
-    submitForm: handleSubmit((input) => saveMutation.mutate(input)),
+    submitForm: () => {
+      // The keyboard would cover the messages beside Save.
+      Keyboard.dismiss();
+      void handleSubmit((input) => saveMutation.mutate(input))();
+    },
   };
 }

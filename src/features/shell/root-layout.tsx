@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../../ui/motion';
 import { useColors } from '../../ui/theme';
 import { RecoveryScreen } from '../settings/recovery-screen';
 import { useSettingsQuery } from '../shared/use-settings';
@@ -11,18 +10,36 @@ import { LifecycleTasks } from './lifecycle-tasks';
 import { ScreenFocusProvider } from './screen-focus-provider';
 import { SplashScreenDismisser } from './splash-screen-dismisser';
 
+/** Listed so that a link cannot open one of them before Welcome is finished. */
+const DETAIL_ROUTE_NAMES = [
+  'about',
+  'bible/index',
+  'bible/[bookCode]/index',
+  'bible/[bookCode]/[chapter]',
+  'collection/[tag]',
+  'learn/[kind]/[id]',
+  'prayer/new',
+  'prayer/[id]',
+  'privacy',
+  'reminders',
+  'schedule/new',
+  'schedule/[id]',
+  'session/[id]',
+  'text/[kind]/[id]',
+];
+
 export function RootLayout(): ReactElement {
   const { data: settings, refetch } = useSettingsQuery();
 
   return (
-    <KeyboardProvider>
+    <>
       {settings ? (
         <RootStack hasCompletedWelcome={settings.hasCompletedWelcome} />
       ) : (
         <RecoveryScreen onRetry={refetch} />
       )}
       <SplashScreenDismisser />
-    </KeyboardProvider>
+    </>
   );
 }
 
@@ -46,6 +63,9 @@ function RootStack({ hasCompletedWelcome }: { hasCompletedWelcome: boolean }): R
             name="prompt/[sessionId]"
             options={{ animation: 'fade', gestureEnabled: false }}
           />
+          {DETAIL_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
         <Stack.Protected guard={!hasCompletedWelcome}>
           <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

@@ -1,6 +1,6 @@
 export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';
 
-export interface SkyPalette {
+interface SkyPalette {
   /** From the top to the horizon. Only the first two have enough contrast for text. */
   gradient: readonly [string, string, string, string];
   /** From far to near. Only the nearest has enough contrast for text. */

@@ -9,7 +9,7 @@ import {
 } from '../../../services/speech/recognition-setup';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { ScreenFocusContext } from '../../../ui/sheet';
+import { ScreenFocusContext } from '../../../ui/screen-focus';
 import { useServiceMutation, useUserQuery } from '../../shared/queries';
 
 const STATUS_MESSAGES: Record<ModelDownloadStatus | 'available' | 'downloading', string> = {

@@ -1,4 +1,4 @@
-export const INITIAL_SCHEMA: readonly string[] = [
+export const USER_TABLES: readonly string[] = [
   // row_id is explicit because VACUUM may renumber an implicit rowid, which the search index stores.
   `CREATE TABLE custom_prayers (
     row_id INTEGER PRIMARY KEY,
