@@ -23,6 +23,7 @@ export default defineConfig({
     { name: 'flows', testMatch: 'flows/*.spec.ts' },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks/screens', testMatch: 'main.ts', timeout: 0 },
   ],
   webServer: {
     command: `npm run preview -- --port ${PORT}`,

@@ -2,10 +2,18 @@ import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
 import type { DatabaseStorage } from '../src/adapters/database-storage';
 import type { SqlDatabase, SqlValue } from '../src/adapters/sql-database';
+import { createTaskQueue } from '../src/domain/task-queue';
 
 const SQLITE_URL = '/vendor/sqlite/index.mjs';
 const CACHE_NAME = 'databases';
 const USER_DATABASE_KEY = '/user.db';
+const SAVE_TIMEOUT_MS = 1000;
+
+const enqueueSave = createTaskQueue();
+
+export function waitUntilSaved(): Promise<void> {
+  return enqueueSave(async () => undefined);
+}
 
 const sqlitePromise: Promise<Sqlite3Static> = import(/* @metro-ignore */ SQLITE_URL).then(
   (sqliteModule) => sqliteModule.default(),
@@ -25,26 +33,35 @@ async function loadDatabase(response: Response | undefined): Promise<Database> {
   return database;
 }
 
-/** The database is in memory; `saveFile` receives its bytes after each committed change. */
+/**
+ * The database is in memory. `saveFile` receives all of its bytes after the latest committed change,
+ * once the page is idle, because copying a large file would delay the screen.
+ */
 async function createDriver(
   response: Response | undefined,
   saveFile?: (file: Response) => Promise<void>,
 ): Promise<SqlDatabase> {
   const { capi } = await sqlitePromise;
   const database = await loadDatabase(response);
-  let savedChangeCount = 0;
+  let committedChangeCount = 0;
 
   return {
     async execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
       const rows = database.selectObjects(sql, parameters.length > 0 ? parameters : undefined);
       const changeCount = database.changes(true);
-      if (saveFile && changeCount > savedChangeCount && capi.sqlite3_get_autocommit(database)) {
-        savedChangeCount = changeCount;
-        await saveFile(new Response(capi.sqlite3_js_db_export(database)));
+      if (saveFile && changeCount > committedChangeCount && capi.sqlite3_get_autocommit(database)) {
+        committedChangeCount = changeCount;
+        void enqueueSave(async () => {
+          await new Promise((resolve) =>
+            requestIdleCallback(resolve, { timeout: SAVE_TIMEOUT_MS }),
+          );
+          if (changeCount !== committedChangeCount) return;
+          await saveFile(new Response(capi.sqlite3_js_db_export(database)));
+        });
       }
       return rows as Row[];
     },
-    close: async () => database.close(),
+    close: () => enqueueSave(async () => database.close()),
   };
 }
 

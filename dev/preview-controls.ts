@@ -7,6 +7,7 @@ import { handleAppForeground } from '../src/services/scheduling/lifecycle';
 import { getPromptOverview } from '../src/services/scheduling/next-prompt';
 import { completeWelcome } from '../src/services/welcome';
 import { createSampleBackupFile } from '../test/sample-data';
+import { waitUntilSaved } from './browser-database-storage';
 import { dependencies } from './preview-dependencies';
 import { simulatedSpeech } from './simulated-speech';
 
@@ -28,6 +29,7 @@ export const previewControls = {
   router,
   simulatedSpeech,
   refreshApp,
+  waitUntilSaved,
 
   async advanceToNextPrompt(): Promise<void> {
     const { nextPrompt } = await getPromptOverview(dependencies);

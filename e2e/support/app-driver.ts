@@ -47,6 +47,7 @@ export class AppDriver {
 
   /** Reloads the page, which keeps only the database and the clock. */
   async restart() {
+    await this.page.evaluate(() => window.preview.waitUntilSaved());
     await this.page.goto('/');
   }
 
