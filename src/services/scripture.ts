@@ -1,5 +1,5 @@
 import {
-  listCuratedPassageIds,
+  listCuratedPreviews,
   listPassageIdsByTag,
   listPassageTags,
   listTags,
@@ -43,11 +43,10 @@ export async function listPassagePreviews(
 }
 
 /** Returns every curated passage in canonical order. */
-export async function listCuratedPassages(
-  dependencies: LibraryDependencies,
-): Promise<PassagePreview[]> {
-  const ids = await listCuratedPassageIds(dependencies.libraryDatabase);
-  return listPassagePreviews(dependencies, ids);
+export function listCuratedPassages({
+  libraryDatabase,
+}: LibraryDependencies): Promise<PassagePreview[]> {
+  return listCuratedPreviews(libraryDatabase);
 }
 
 /** Returns the collections that have at least one passage, in display order. */

@@ -1,10 +1,12 @@
 import type { SqlExecutor } from '../../adapters/sql-database';
+import { createPassagePreview, type PassagePreview } from '../../domain/scripture/passage';
 import {
   formatPassageId,
   getVerseKeyRange,
   type PassageRange,
 } from '../../domain/scripture/passage-id';
 import { insertRows } from '../insert-rows';
+import { listPassages } from './passage-repository';
 
 export interface CuratedPassage {
   range: PassageRange;
@@ -17,6 +19,14 @@ export async function listCuratedPassageIds(executor: SqlExecutor): Promise<stri
     'SELECT id FROM curated_passages ORDER BY start_key, end_key',
   );
   return rows.map((row) => row.id);
+}
+
+/** Returns the previews in canonical order. */
+export function listCuratedPreviews(executor: SqlExecutor): Promise<PassagePreview[]> {
+  return executor.execute<PassagePreview>(
+    `SELECT id, book_code AS bookCode, reference, preview
+     FROM curated_passages ORDER BY start_key, end_key`,
+  );
 }
 
 /** Returns the ids in canonical order. */
@@ -43,13 +53,16 @@ export async function listPassageTags(executor: SqlExecutor, passageId: string):
   return rows.map((row) => row.tag);
 }
 
+/** The verses of `passages` must be inserted first. */
 export async function insertCuratedPassages(
   executor: SqlExecutor,
   passages: readonly CuratedPassage[],
 ): Promise<void> {
-  const passageRows = passages.map(({ range }) => {
-    const { startKey, endKey } = getVerseKeyRange(range);
-    return { id: formatPassageId(range), start_key: startKey, end_key: endKey };
+  const ids = passages.map(({ range }) => formatPassageId(range));
+  const passageRows = (await listPassages(executor, ids)).map((passage) => {
+    const { id, bookCode, reference, preview } = createPassagePreview(passage);
+    const { startKey, endKey } = getVerseKeyRange(passage);
+    return { id, start_key: startKey, end_key: endKey, book_code: bookCode, reference, preview };
   });
   const tagRows = passages.flatMap(({ range, tags }) =>
     tags.map((tag) => ({ tag, passage_id: formatPassageId(range) })),

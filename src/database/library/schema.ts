@@ -12,10 +12,14 @@ const SCHEMA_STATEMENTS = [
     heading TEXT,
     superscription TEXT
   )`,
+  // `reference` and `preview` are derived from `verses`, so that a list needs no text processing.
   `CREATE TABLE curated_passages (
     id TEXT PRIMARY KEY,
     start_key INTEGER NOT NULL,
-    end_key INTEGER NOT NULL
+    end_key INTEGER NOT NULL,
+    book_code TEXT NOT NULL,
+    reference TEXT NOT NULL,
+    preview TEXT NOT NULL
   ) WITHOUT ROWID`,
   `CREATE TABLE passage_tags (
     tag TEXT NOT NULL,

@@ -10,7 +10,6 @@ import { SearchResultList } from './search/search-result-list';
 import { FavouritesTab } from './tabs/favourites-tab';
 import { PrayersTab } from './tabs/prayers-tab';
 import { ScriptureTab } from './tabs/scripture-tab';
-import { useCuration } from './tabs/use-curation';
 
 const TABS = [
   { value: 'scripture', label: 'Scripture' },
@@ -30,8 +29,6 @@ export function LibraryBrowser({ header, windowOffsetY }: LibraryBrowserProps): 
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('scripture');
   const [queryText, setQueryText] = useState<string | null>(null);
   const isSearching = queryText !== null;
-  // Subscribed here, so that the passages stay cached during a search and on the other tabs.
-  const curationQuery = useCuration();
 
   useBackButton(() => {
     Keyboard.dismiss();
@@ -41,7 +38,7 @@ export function LibraryBrowser({ header, windowOffsetY }: LibraryBrowserProps): 
   function renderContent(): ReactElement {
     if (queryText?.trim()) return <SearchResultList queryText={queryText} />;
     if (isSearching) return <SearchExamples onSelect={setQueryText} />;
-    if (tab === 'scripture') return <ScriptureTab curationQuery={curationQuery} />;
+    if (tab === 'scripture') return <ScriptureTab />;
     if (tab === 'prayers') return <PrayersTab />;
     return <FavouritesTab onBrowseScripture={() => setTab('scripture')} />;
   }

@@ -13,10 +13,11 @@ import { TextList } from '../text-list';
 import { useIsInPicker } from '../text-picker-context';
 import { CollectionCarousels } from './collection-carousels';
 import { FavouritesRotationCard } from './favourites-rotation-card';
-import type { CurationQuery } from './use-curation';
+import { useCuration } from './use-curation';
 
-export function ScriptureTab({ curationQuery }: { curationQuery: CurationQuery }): ReactElement {
+export function ScriptureTab(): ReactElement {
   const isInPicker = useIsInPicker();
+  const curationQuery = useCuration();
   if (curationQuery.data === undefined) return <QueryFallback query={curationQuery} />;
 
   const { hasWholeBible, collections, sections } = curationQuery.data;

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { BOOKS } from '../../../domain/scripture/books';
 import type { Collection } from '../../../domain/scripture/collections';
@@ -9,22 +9,28 @@ import {
   listCollections,
   listCuratedPassages,
 } from '../../../services/scripture';
-import { useLibraryQuery } from '../../shared/queries';
+import { useDependencies } from '../../shared/app-dependencies';
 import type { TextSection } from '../text-list';
 
-export type CurationQuery = UseQueryResult<{
+interface Curation {
   hasWholeBible: boolean;
   collections: Collection[];
   sections: TextSection[];
-}>;
+}
 
-/** Reads the collections, and the curated passages grouped by book. */
-export function useCuration(): CurationQuery {
-  return useLibraryQuery(['curation'], async (dependencies) => ({
-    hasWholeBible: await isWholeBibleIncluded(dependencies),
-    collections: await listCollections(dependencies),
-    sections: groupByBook(await listCuratedPassages(dependencies)),
-  }));
+/** Reads the collections, and the curated passages grouped by book, once in each run of the app. */
+export function useCuration(): UseQueryResult<Curation> {
+  const dependencies = useDependencies();
+
+  return useQuery({
+    queryKey: ['curation'],
+    queryFn: async () => ({
+      hasWholeBible: await isWholeBibleIncluded(dependencies),
+      collections: await listCollections(dependencies),
+      sections: groupByBook(await listCuratedPassages(dependencies)),
+    }),
+    gcTime: Infinity,
+  });
 }
 
 function groupByBook(passages: readonly PassagePreview[]): TextSection[] {
