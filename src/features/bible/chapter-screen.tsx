@@ -30,10 +30,13 @@ export function ChapterScreen(): ReactElement {
       (await isWholeBibleIncluded(dependencies)) ? findChapter(dependencies, chapterRef) : null,
     { placeholderData: keepPreviousData },
   );
+  const screenReaderQuery = useUserQuery(['screenReader'], ({ screenReader }) =>
+    screenReader.isEnabled(),
+  );
   const chapter = chapterQuery.data;
   if (chapter === null) return <Redirect href="/library" />;
 
-  if (chapter === undefined) {
+  if (chapter === undefined || screenReaderQuery.isPending) {
     return (
       <Screen>
         <ScreenHeader onBack={closeScreen} />
@@ -47,6 +50,7 @@ export function ChapterScreen(): ReactElement {
       key={chapter.reference}
       chapter={chapter}
       initialVerse={Number(parameters.verse ?? 1)}
+      isScreenReaderEnabled={screenReaderQuery.data ?? false}
     />
   );
 }
@@ -54,13 +58,16 @@ export function ChapterScreen(): ReactElement {
 interface ChapterReaderProps {
   chapter: Chapter;
   initialVerse: number;
+  isScreenReaderEnabled: boolean;
 }
 
-function ChapterReader({ chapter, initialVerse }: ChapterReaderProps): ReactElement {
-  const { haptics, screenReader } = useDependencies();
+function ChapterReader({
+  chapter,
+  initialVerse,
+  isScreenReaderEnabled,
+}: ChapterReaderProps): ReactElement {
+  const { haptics } = useDependencies();
   const [selection, setSelection] = useState<VerseSelection | null>(null);
-  const isScreenReaderEnabled =
-    useUserQuery(['isScreenReaderEnabled'], () => screenReader.isEnabled()).data ?? false;
   const blocks = useMemo(
     () => (isScreenReaderEnabled ? createVerseBlocks : createFlowingBlocks)(chapter.verses),
     [chapter, isScreenReaderEnabled],

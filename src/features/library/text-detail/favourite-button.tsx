@@ -7,11 +7,14 @@ import { IconButton } from '../../../ui/icon-button';
 import { useDependencies } from '../../shared/app-dependencies';
 import { useServiceMutation } from '../../shared/queries';
 import { SaveFailureSheet } from '../../shared/save-failure-sheet';
-import { useIsFavourite } from './use-is-favourite';
 
-export function FavouriteButton({ textRef }: { textRef: TextRef }): ReactElement {
+interface FavouriteButtonProps {
+  textRef: TextRef;
+  isFavourite: boolean;
+}
+
+export function FavouriteButton({ textRef, isFavourite }: FavouriteButtonProps): ReactElement {
   const { haptics } = useDependencies();
-  const isFavourite = useIsFavourite(textRef);
   const toggleMutation = useServiceMutation(isFavourite ? removeFavourite : addFavourite);
 
   return (

@@ -7,7 +7,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasRecitableWords } from '../../../domain/recitation/recitation';
-import { joinLines, type PrayerText } from '../../../domain/text/prayer-text';
+import type { PrayerText } from '../../../domain/text/prayer-text';
 import { openTextSession } from '../../../services/scheduling/pray-now';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
@@ -28,7 +28,7 @@ interface TextDetailActionsProps {
 /** Two rows that stay below the text, so that a long passage never scrolls them out of reach. */
 export function TextDetailActions({ text, playback }: TextDetailActionsProps): ReactElement {
   const { textRef, lines } = text;
-  const hasWords = useMemo(() => hasRecitableWords(joinLines(lines)), [lines]);
+  const hasWords = useMemo(() => lines.some((line) => hasRecitableWords(line.text)), [lines]);
   const listenAction =
     playback.status === 'playing'
       ? { icon: CircleStop, label: 'Stop', onPress: playback.stop }

@@ -5,9 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { parsePassageId } from '../../../domain/scripture/passage-id';
 import { getLanguageName } from '../../../domain/speech/languages';
-import type { PrayerText } from '../../../domain/text/prayer-text';
 import { Button } from '../../../ui/button';
-import type { SkyPhase } from '../../../ui/sky/sky-palettes';
 import { SkyWindow } from '../../../ui/sky/sky-window';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
@@ -15,15 +13,10 @@ import { openChapter } from '../../bible/bible-navigation';
 import { DeletePrayerButton } from '../../prayers/delete-prayer-button';
 import { BackupOfferBanner } from '../../settings/backup-offer-banner';
 import { closeScreen } from '../../shared/navigation';
+import type { TextDetail } from './use-text-detail';
 
 /** On a shorter screen the arched window would push the text out of view. */
 const MIN_HEIGHT_FOR_WINDOW = 640;
-
-export interface TextDetail {
-  text: PrayerText;
-  skyPhase: SkyPhase;
-  hasWholeBible: boolean;
-}
 
 /** Memoized, because the screen renders again at each spoken word. */
 export const TextDetailHeading = memo(function TextDetailHeading({

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 
 import { joinLines } from '../../../domain/text/prayer-text';
 import type { TextRef } from '../../../domain/text/text-ref';
-import type { Dependencies } from '../../../services/dependencies';
-import { isWholeBibleIncluded, listPassageCollections } from '../../../services/scripture';
-import { findPrayerText } from '../../../services/texts';
 import { PRAYER_TEXT_SCALES } from '../../../ui/prayer-text-scale';
 import { Screen } from '../../../ui/screen';
 import { ScreenHeader } from '../../../ui/screen-header';
@@ -13,42 +10,24 @@ import { HighlightedText } from '../../prompt/highlighted-text';
 import { MissingVoiceSheet } from '../../prompt/missing-voice-sheet';
 import { usePlayback } from '../../prompt/use-playback';
 import { closeScreen } from '../../shared/navigation';
-import { useUserQuery } from '../../shared/queries';
 import { QueryFallback } from '../../shared/query-fallback';
 import { useSettings } from '../../shared/use-settings';
-import { getCollectionSkyPhase } from '../collection-sky';
 import { FavouriteButton } from './favourite-button';
 import { ShareButton } from './share-button';
 import { TextDetailActions } from './text-detail-actions';
-import { TextDetailHeading, type TextDetail } from './text-detail-heading';
+import { TextDetailHeading } from './text-detail-heading';
 import { UnavailableText } from './unavailable-text';
+import { useTextDetail, type TextDetail } from './use-text-detail';
 
 const MAX_SHORT_TEXT_LENGTH = 280;
 const SHORT_TEXT_SIZE = { fontSize: 24, lineHeight: 33 };
 const LONG_TEXT_SIZE = { fontSize: 20, lineHeight: 29 };
 
-async function findTextDetail(
-  dependencies: Dependencies,
-  textRef: TextRef,
-): Promise<TextDetail | null> {
-  const text = await findPrayerText(dependencies, textRef);
-  if (text === null) return null;
-
-  const [firstCollection] = await listPassageCollections(dependencies, textRef.id);
-  return {
-    text,
-    skyPhase: getCollectionSkyPhase(firstCollection?.tag),
-    hasWholeBible: await isWholeBibleIncluded(dependencies),
-  };
-}
-
 export function TextDetailScreen(): ReactElement {
   const { kind, id } = useLocalSearchParams<{ kind: string; id: string }>();
   const textRef: TextRef = { kind: kind === 'custom' ? 'custom' : 'library', id };
-  const detailQuery = useUserQuery(['textDetail', textRef], (dependencies) =>
-    findTextDetail(dependencies, textRef),
-  );
-  const detail = detailQuery.data;
+  const detailQuery = useTextDetail(textRef);
+  const { detail, isFavourite = false } = detailQuery.data ?? {};
 
   return (
     <Screen>
@@ -58,13 +37,13 @@ export function TextDetailScreen(): ReactElement {
           detail && (
             <>
               <ShareButton text={detail.text} />
-              <FavouriteButton textRef={textRef} />
+              <FavouriteButton textRef={textRef} isFavourite={isFavourite} />
             </>
           )
         }
       />
       {detail === undefined && <QueryFallback query={detailQuery} />}
-      {detail === null && <UnavailableText textRef={textRef} />}
+      {detail === null && <UnavailableText textRef={textRef} isFavourite={isFavourite} />}
       {detail && <AvailableText detail={detail} />}
     </Screen>
   );

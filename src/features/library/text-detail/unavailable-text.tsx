@@ -9,16 +9,19 @@ import { ScrollContent } from '../../../ui/screen';
 import { closeScreen } from '../../shared/navigation';
 import { useServiceMutation } from '../../shared/queries';
 import { SaveFailureSheet } from '../../shared/save-failure-sheet';
-import { useIsFavourite } from './use-is-favourite';
 
 const MESSAGES = {
   library: 'This passage is not in this copy of the app.',
   custom: 'This prayer is no longer on this phone.',
 };
 
+interface UnavailableTextProps {
+  textRef: TextRef;
+  isFavourite: boolean;
+}
+
 /** A deleted prayer, or a restored passage that the library does not contain. */
-export function UnavailableText({ textRef }: { textRef: TextRef }): ReactElement {
-  const isFavourite = useIsFavourite(textRef);
+export function UnavailableText({ textRef, isFavourite }: UnavailableTextProps): ReactElement {
   const removeMutation = useServiceMutation(async (dependencies) => {
     await removeFavourite(dependencies, textRef);
     closeScreen();
