@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Sky } from './sky';
@@ -12,7 +12,11 @@ interface SkyWindowProps {
 }
 
 /** The sky in an arched window. Every dimension is a proportion of `width`. */
-export function SkyWindow({ phase, width, children }: SkyWindowProps): ReactElement {
+export const SkyWindow = memo(function SkyWindow({
+  phase,
+  width,
+  children,
+}: SkyWindowProps): ReactElement {
   return (
     <Sky
       phase={phase}
@@ -31,4 +35,4 @@ export function SkyWindow({ phase, width, children }: SkyWindowProps): ReactElem
       <View style={{ height: width * 0.28 }} />
     </Sky>
   );
-}
+});

@@ -1,8 +1,9 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SKY_PALETTES, type SkyPhase } from './sky-palettes';
+import { StretchedSvg } from './stretched-svg';
 
 /** Each star's x and y in percent, and its opacity. All are too faint to read as punctuation. */
 const STARS = [
@@ -38,18 +39,25 @@ export const UpperSky = memo(function UpperSky({
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      <StretchedSvg>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={gradient[0]} />
             <Stop offset={1} stopColor={gradient[1]} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {stars.map(([x, y, opacity]) => (
-          <Circle key={x} cx={`${x}%`} cy={`${y}%`} r={0.9} fill={sunColor} opacity={opacity} />
-        ))}
-      </Svg>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </StretchedSvg>
+      {stars.map(([x, y, opacity]) => (
+        <View
+          key={x}
+          style={[styles.star, { left: `${x}%`, top: `${y}%`, opacity, backgroundColor: sunColor }]}
+        />
+      ))}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  star: { position: 'absolute', width: 2, height: 2, borderRadius: 1 },
 });
