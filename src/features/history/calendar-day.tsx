@@ -6,13 +6,15 @@ import { useColors } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
-import { formatCalendarDate, parseCalendarDate } from '../shared/date-format';
 
 const MAX_CIRCLE_SIZE = 46;
 const DOT_SIZE = 6;
 
 interface CalendarDayProps {
   date: string;
+  /** The names are passed in, because Luxon is too slow to format each cell's date. */
+  weekdayName: string;
+  monthName: string;
   hasCompletedSession: boolean;
   isSelected: boolean;
   isToday: boolean;
@@ -21,13 +23,16 @@ interface CalendarDayProps {
 
 export const CalendarDay = memo(function CalendarDay({
   date,
+  weekdayName,
+  monthName,
   hasCompletedSession,
   isSelected,
   isToday,
   onSelect,
 }: CalendarDayProps): ReactElement {
   const colors = useColors();
-  const dateLabel = formatCalendarDate(date, 'weekdayAndDate');
+  const day = Number(date.slice('YYYY-MM-'.length));
+  const dateLabel = `${weekdayName} ${day} ${monthName}`;
   const dotColor = isSelected ? colors.onPrimary : colors.accent;
 
   return (
@@ -54,7 +59,7 @@ export const CalendarDay = memo(function CalendarDay({
           maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
           style={styles.number}
         >
-          {parseCalendarDate(date).day}
+          {day}
         </Text>
         <View
           style={[

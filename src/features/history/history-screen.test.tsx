@@ -52,8 +52,8 @@ test('lists the title, time and method of each session of the pressed day', asyn
   await press('Tuesday 5 January, prayed');
 
   expect(listButtonLabels(/[AP]M, /)).toEqual([
-    'Psalm 118:24, 7:02 AM, Spoken aloud',
-    'For my family, 10:05 PM, Read and affirmed',
+    'Psalm 118:24, 7:02\u00A0AM, Spoken aloud',
+    'For my family, 10:05\u00A0PM, Read and affirmed',
   ]);
 });
 
@@ -72,7 +72,7 @@ test('keeps the date and time of a session after a zone change', async () => {
 
   expect(listButtonLabels(/prayed|[AP]M, /)).toEqual([
     'Tuesday 5 January, prayed',
-    'For my family, 10:05 PM, Read and affirmed',
+    'For my family, 10:05\u00A0PM, Read and affirmed',
   ]);
 });
 

@@ -1,18 +1,18 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { formatLocalDate } from '../../domain/timestamps';
-import { findHistoryRange, listHistoryDates } from '../../services/history';
+import { findHistoryRange } from '../../services/history';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScreenTitle, ScrollContent } from '../../ui/screen';
 import { useDependencies } from '../shared/app-dependencies';
 import { formatCalendarDate } from '../shared/date-format';
-import { useClockQuery, useUserQuery } from '../shared/queries';
+import { useClockQuery } from '../shared/queries';
 import { QueryFallback } from '../shared/query-fallback';
 import { useCurrentTime } from '../shared/use-current-time';
 import { formatMonth, isMonthInRange, type MonthRange } from './calendar-months';
-import { CalendarHint, DaySessions } from './day-sessions';
+import { DaySessions } from './day-sessions';
 import { MonthCalendar } from './month-calendar';
+import { useHistoryMonth } from './use-history-month';
 
 export function HistoryScreen(): ReactElement {
   const rangeQuery = useClockQuery(['historyRange'], findHistoryRange);
@@ -43,24 +43,17 @@ function History({ historyRange }: { historyRange: MonthRange | null }): ReactEl
   // A restore can remove the chosen month from the range.
   const requestedMonth =
     chosenMonth && isMonthInRange(chosenMonth, range) ? chosenMonth : range.currentMonth;
-  // The previous month stays until this one has loaded, so that a grid never shows without its dots.
-  const monthQuery = useUserQuery(
-    ['historyDates', requestedMonth],
-    async (dependencies) => ({
-      month: requestedMonth,
-      completedDates: await listHistoryDates(dependencies, requestedMonth),
-    }),
-    { placeholderData: keepPreviousData },
+  const monthQuery = useHistoryMonth(requestedMonth, chosenDate);
+  const selectMonth = useCallback(
+    (month: string) => {
+      setChosenMonth(month);
+      screenReader.announceMessage(formatCalendarDate(month, 'monthAndYear'));
+    },
+    [screenReader],
   );
   if (monthQuery.data === undefined) return <QueryFallback query={monthQuery} />;
 
-  const { month, completedDates } = monthQuery.data;
-  const selectedDate = chosenDate?.startsWith(month) ? chosenDate : completedDates.at(-1);
-
-  function selectMonth(nextMonth: string): void {
-    setChosenMonth(nextMonth);
-    screenReader.announceMessage(formatCalendarDate(nextMonth, 'monthAndYear'));
-  }
+  const { month, completedDates, selectedDate, sessions } = monthQuery.data;
 
   return (
     <>
@@ -80,7 +73,7 @@ function History({ historyRange }: { historyRange: MonthRange | null }): ReactEl
         onSelectMonth={selectMonth}
         onSelectDate={setChosenDate}
       />
-      {historyRange && (selectedDate ? <DaySessions date={selectedDate} /> : <CalendarHint />)}
+      {historyRange && <DaySessions sessions={sessions} />}
     </>
   );
 }

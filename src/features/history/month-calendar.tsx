@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -35,7 +35,7 @@ interface MonthCalendarProps extends MonthHeaderProps {
   onSelectDate: (date: string) => void;
 }
 
-export function MonthCalendar({
+export const MonthCalendar = memo(function MonthCalendar({
   completedDates,
   selectedDate,
   currentDate,
@@ -43,6 +43,8 @@ export function MonthCalendar({
   ...headerProps
 }: MonthCalendarProps): ReactElement {
   const { firstWeekday } = useRegionalPreferences();
+  const weekdayNames = listWeekdays(firstWeekday).map(getWeekdayName);
+  const monthName = formatCalendarDate(headerProps.month, 'month');
 
   return (
     <Card>
@@ -50,41 +52,43 @@ export function MonthCalendar({
         <MonthHeader {...headerProps} />
         {/* Each day's label names its weekday. */}
         <View aria-hidden style={styles.row}>
-          {listWeekdays(firstWeekday).map((weekday) => (
+          {weekdayNames.map((weekdayName) => (
             <Text
-              key={weekday}
+              key={weekdayName}
               variant="label"
               color="textMuted"
               isCentered
               maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
               style={styles.weekday}
             >
-              {getWeekdayName(weekday).charAt(0)}
+              {weekdayName.charAt(0)}
             </Text>
           ))}
         </View>
         {listWeeks(headerProps.month, firstWeekday).map((dates, weekIndex) => (
           <View key={weekIndex} style={styles.row}>
-            {dates.map((date, columnIndex) =>
-              date === null ? (
-                <View key={columnIndex} style={styles.emptyCell} />
-              ) : (
+            {weekdayNames.map((weekdayName, columnIndex) => {
+              const date = dates[columnIndex];
+              if (!date) return <View key={weekdayName} style={styles.emptyCell} />;
+              return (
                 <CalendarDay
-                  key={columnIndex}
+                  key={weekdayName}
                   date={date}
+                  weekdayName={weekdayName}
+                  monthName={monthName}
                   hasCompletedSession={completedDates.includes(date)}
                   isSelected={date === selectedDate}
                   isToday={date === currentDate}
                   onSelect={onSelectDate}
                 />
-              ),
-            )}
+              );
+            })}
           </View>
         ))}
       </View>
     </Card>
   );
-}
+});
 
 function MonthHeader({ month, range, onSelectMonth }: MonthHeaderProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -11,6 +11,8 @@ const DATE_PATTERNS = {
   monthAndYear: 'MMMM yyyy',
   /** Jan 2027 */
   shortMonthAndYear: 'MMM yyyy',
+  /** January */
+  month: 'MMMM',
   /** Jan */
   shortMonth: 'MMM',
 };

@@ -3,8 +3,8 @@ import { DateTime } from 'luxon';
 import { formatTime, formatUpcomingDay, listWeekdays } from './time-format';
 
 test.each([
-  [0, false, '12:05 AM'],
-  [12, false, '12:05 PM'],
+  [0, false, '12:05\u00A0AM'],
+  [12, false, '12:05\u00A0PM'],
   [0, true, '00:05'],
   [23, true, '23:05'],
 ])('formats hour %i with uses24HourClock %s as %s', (hour, uses24HourClock, expected) => {

@@ -31,10 +31,10 @@ export function formatTimeParts(
   return { digits: `${hour % 12 || 12}:${minuteDigits}`, dayPeriod: hour < 12 ? 'AM' : 'PM' };
 }
 
-/** Returns "7:00 AM" or "07:00". */
+/** Returns "07:00", or "7:00 AM" with a no-break space. */
 export function formatTime(time: TimeOfDay, preferences: RegionalPreferences): string {
   const { digits, dayPeriod } = formatTimeParts(time, preferences);
-  return dayPeriod === null ? digits : `${digits} ${dayPeriod}`;
+  return dayPeriod === null ? digits : `${digits}\u00A0${dayPeriod}`;
 }
 
 /** Returns the seven ISO weekdays, starting with `firstWeekday`. */

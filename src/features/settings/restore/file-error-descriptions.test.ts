@@ -36,7 +36,7 @@ test.each([
   [
     'a duplicate time',
     createBackupText({ schedules: [{ hour: 21 }, { hour: 21 }] }),
-    'It has two prayer times at 9:00 PM.',
+    'It has two prayer times at 9:00\u00A0PM.',
   ],
   [
     'an out-of-range field',
