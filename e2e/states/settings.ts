@@ -60,6 +60,7 @@ async function openBackupOffer(app: AppDriver) {
 /** Overwrites the preview's stored database file, and launches the app again. */
 async function openRecovery(app: AppDriver) {
   await app.install();
+  await app.page.evaluate(() => window.preview.waitUntilSaved());
   await app.page.evaluate(() =>
     window.preview.dependencies.userDatabase.runWhileClosed(async () => {
       const cache = await caches.open('databases');

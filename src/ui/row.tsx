@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { SwitchTrack } from './switch';
 import { Text } from './text';
+import { useColors } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './touchable';
 
@@ -60,13 +61,32 @@ export function Row({
   );
 }
 
+interface ButtonRowProps extends RowProps {
+  onPress: () => void;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** False when a press opens no screen, sheet or picker. */
+  hasChevron?: boolean;
+}
+
 export function ButtonRow({
   onPress,
+  isBusy = false,
+  hasChevron = true,
   ...rowProps
-}: RowProps & { onPress: () => void }): ReactElement {
+}: ButtonRowProps): ReactElement {
+  const colors = useColors();
+  const spinner = <ActivityIndicator aria-hidden color={colors.accent} />;
+  const chevron = hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />;
+
   return (
-    <Touchable role="button" aria-label={getRowLabel(rowProps)} onPress={() => onPress()}>
-      <Row {...rowProps} trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />} />
+    <Touchable
+      role="button"
+      aria-label={getRowLabel(rowProps)}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : () => onPress()}
+    >
+      <Row {...rowProps} trailing={isBusy ? spinner : chevron} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Text } from './text';
 import { useColors } from './theme';
@@ -7,6 +7,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
 const TRACK_PADDING = 3;
+/** Just under 100, so that rounding cannot wrap the last of the equal segments. */
+const TRACK_WIDTH_PERCENT = 99.9;
+const MAX_SINGLE_LINE_HEIGHT = 1.9 * MIN_TOUCH_SIZE;
 /** Tabs stay above their content, so larger labels would leave the content no height. */
 const TAB_MAX_FONT_SCALE = 1.4;
 
@@ -19,7 +22,7 @@ interface SegmentedControlProps<Value> {
   optionRole?: 'radio' | 'tab';
 }
 
-/** The segments wrap onto further lines when large text does not fit on one. */
+/** The segments have equal widths if every label fits. Otherwise they fit their labels, and wrap. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -29,11 +32,17 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   const isTabList = optionRole === 'tab';
+  const [hasEqualWidths, setHasEqualWidths] = useState(true);
+
+  function detectWrapping({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > MAX_SINGLE_LINE_HEIGHT) setHasEqualWidths(false);
+  }
 
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
+      onLayout={detectWrapping}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {options.map((option) => {
@@ -46,7 +55,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[
+              styles.touchTarget,
+              hasEqualWidths && { minWidth: `${TRACK_WIDTH_PERCENT / options.length}%` },
+            ]}
           >
             <View
               style={[

@@ -47,6 +47,8 @@ export function SheetFrame({
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
       </FadeIn>
       <View
+        // Fabric would flatten this view, and VoiceOver's escape gesture would have no target.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
       >

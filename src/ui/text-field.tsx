@@ -36,6 +36,7 @@ export function TextField({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
+          inputProps.multiline && styles.multilineInput,
           {
             color: colors.text,
             backgroundColor: colors.surface,
@@ -52,7 +53,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
-    ...TEXT_STYLES.reading,
+    fontFamily: TEXT_STYLES.reading.fontFamily,
+    fontSize: TEXT_STYLES.reading.fontSize,
     minHeight: 56,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
@@ -62,4 +64,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // iOS misaligns the text of a single-line input that has a line height.
+  multilineInput: { lineHeight: TEXT_STYLES.reading.lineHeight },
 });

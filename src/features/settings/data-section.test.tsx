@@ -95,6 +95,15 @@ describe('delete all', () => {
     });
   });
 
+  test('delays a due prompt while the sheet is open', async () => {
+    const { clock } = await renderSettings();
+    await press('Delete all data');
+
+    await runAndSettle(() => clock.setLocalTime('2027-01-08T07:00'));
+
+    expect(screen.queryByText('Read and affirm')).toBeNull();
+  });
+
   test('can be retried after a failure', async () => {
     const { databaseStorage } = await renderSettings();
     jest.spyOn(databaseStorage, 'deleteUserDatabases').mockRejectedValueOnce(new Error('EIO'));

@@ -6,9 +6,9 @@ import { BackupFileError } from '../../domain/backup/backup-file';
 import { exportData } from '../../services/backup/export';
 import { Button } from '../../ui/button';
 import { ErrorMessage } from '../../ui/error-message';
+import { ButtonRow } from '../../ui/row';
 import { SPACING } from '../../ui/tokens';
 import { useServiceMutation } from '../shared/queries';
-import { ActionRow } from './action-row';
 import { formatMegabytes } from './restore/file-error-descriptions';
 
 function describeExportError(error: Error): string {
@@ -23,7 +23,7 @@ export function ExportRow(): ReactElement {
 
   return (
     <>
-      <ActionRow icon={Share} title="Export data" hasChevron isBusy={isPending} onPress={mutate} />
+      <ButtonRow icon={Share} title="Export data" isBusy={isPending} onPress={mutate} />
       {error && (
         <View style={styles.rowError}>
           <ErrorMessage message={describeExportError(error)} />

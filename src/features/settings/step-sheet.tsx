@@ -2,6 +2,7 @@ import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react
 
 import { Sheet } from '../../ui/sheet';
 import { useDependencies } from '../shared/app-dependencies';
+import { PromptBlocker } from '../shared/prompt-blockers';
 
 /** The one sheet of a flow. A screen reader reads the first step itself; this announces the rest. */
 export function StepSheet(props: Required<ComponentProps<typeof Sheet>>): ReactElement {
@@ -14,5 +15,11 @@ export function StepSheet(props: Required<ComponentProps<typeof Sheet>>): ReactE
     previousStepText.current = stepText;
   }, [screenReader, stepText]);
 
-  return <Sheet {...props} />;
+  return (
+    <>
+      {/* A Prompt would hide the sheet, which on iOS dismisses a picker or share sheet above it. */}
+      <PromptBlocker kind="unsavedEditor" />
+      <Sheet {...props} />
+    </>
+  );
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../services/backup/automatic-backup';
 import { Card } from '../../../ui/card';
 import { ErrorMessage } from '../../../ui/error-message';
-import { SwitchRow } from '../../../ui/row';
+import { ButtonRow, SwitchRow } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { useServiceMutation } from '../../shared/queries';
 import { QueryFallback } from '../../shared/query-fallback';
@@ -18,7 +18,6 @@ import { SaveFailureSheet } from '../../shared/save-failure-sheet';
 import { useBackupStatus } from '../../shared/use-backup-status';
 import { useCurrentTime } from '../../shared/use-current-time';
 import { useRegionalPreferences } from '../../shared/use-regional-preferences';
-import { ActionRow } from '../action-row';
 import { BackupFailureBanner } from '../backup-failure-banner';
 import { formatPastTime } from '../past-time-format';
 import { DIRECTORY_ERROR_MESSAGE, useBackupMutation } from './use-backup-mutation';
@@ -51,10 +50,9 @@ export function BackupSection(): ReactElement {
             onChange={setBackupEnabled}
           />
           {status.isEnabled && (
-            <ActionRow
+            <ButtonRow
               icon={Folder}
               title="Change folder"
-              hasChevron
               subtitle={status.directoryName ?? 'Saving to the folder you chose'}
               isBusy={directoryMutation.isPending}
               onPress={directoryMutation.mutate}
@@ -87,9 +85,10 @@ function ManualBackupRow({ lastBackupAt }: { lastBackupAt: string | null }): Rea
 
   return (
     <>
-      <ActionRow
+      <ButtonRow
         icon={RefreshCw}
         title="Back up now"
+        hasChevron={false}
         subtitle={
           lastBackupAt === null
             ? 'No backup yet'

@@ -18,21 +18,21 @@ const PRIVACY_TOPICS: readonly Topic[] = [
     icon: Smartphone,
     title: 'Kept on this phone',
     paragraphs: [
-      'Your prayers, favourites, prayer times, history and settings are stored only here. The phone’s own cloud backup leaves them out, though a direct transfer to a new phone may carry them.',
+      'Your prayers, favourites, prayer times, history and settings are stored only here, unless you export, back up or share them. The phone’s own cloud backup leaves them out, though a direct transfer to a new phone may carry them.',
     ],
   },
   {
     icon: MicOff,
-    title: 'Your voice is never recorded',
+    title: 'The app never records you',
     paragraphs: [
-      'The microphone opens only when you choose to speak. The app follows your words as you say them, and keeps neither the sound nor what it heard.',
+      'The microphone opens only when you choose to speak, or while you learn by heart. The app follows your words as you say them, and keeps neither the sound nor what it heard.',
     ],
   },
   {
     icon: Cloud,
     title: 'The phone’s speech service',
     paragraphs: [
-      'Speech is recognised on this phone where it can be. Where it cannot, the app asks before using the phone’s own service, which may send your voice to Apple or Google under their terms, with a few words of the Bible passage as hints.',
+      'Speech is recognised on this phone where it can be. Where it cannot, the app asks before using the phone’s own service, which may send your voice to Apple, Google or the phone’s maker, under their terms. It is given some words of a Bible passage as hints, but never the text of your own prayers.',
       'You can turn that off in Settings, and can always read and affirm instead. Listen-along uses only voices installed on the phone.',
     ],
   },
@@ -48,7 +48,7 @@ const PRIVACY_TOPICS: readonly Topic[] = [
     icon: Bell,
     title: 'Reminders',
     paragraphs: [
-      'A reminder can show a Bible verse, and the name of its prayer time, on the locked screen. Your own prayers appear only after you unlock the phone.',
+      'A reminder can show a Bible passage, and the name of its prayer time, on the locked screen. Your own prayers appear only after you unlock the phone.',
     ],
   },
   {

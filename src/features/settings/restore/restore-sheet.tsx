@@ -5,7 +5,6 @@ import { pickBackupFile } from '../../../services/backup/pick-backup-file';
 import { recoverFromBackupFile, restoreBackupFile } from '../../../services/backup/restore';
 import { Button } from '../../../ui/button';
 import { ErrorMessage } from '../../../ui/error-message';
-import { PromptBlocker } from '../../shared/prompt-blockers';
 import { useServiceMutation, useUserQuery } from '../../shared/queries';
 import { useRegionalPreferences } from '../../shared/use-regional-preferences';
 import { ExportFirstButton } from '../export-controls';
@@ -14,7 +13,7 @@ import { describeFileError } from './file-error-descriptions';
 import { FileSummary } from './file-summary';
 
 const CONFIRMATION_MESSAGES = {
-  empty: 'Everything in it will be put on this phone, along with your settings.',
+  empty: 'Everything it holds, settings included, will be put on this phone.',
   populated:
     'It will replace the prayers, favourites, prayer times, history and settings now on this phone.',
   unreadable:
@@ -39,17 +38,7 @@ interface RestoreSheetProps {
 }
 
 /** Picks a file, shows what it holds, and replaces the user's data after a confirmation. */
-export function RestoreSheet(props: RestoreSheetProps): ReactElement {
-  return (
-    <>
-      {/* A Prompt would hide the sheet, which on iOS also dismisses the picker above it. */}
-      <PromptBlocker kind="unsavedEditor" />
-      <RestoreSteps {...props} />
-    </>
-  );
-}
-
-function RestoreSteps({
+export function RestoreSheet({
   isRecovery = false,
   onClose,
   onRestored,
