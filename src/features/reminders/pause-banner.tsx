@@ -12,9 +12,9 @@ import { formatUpcomingDay } from '../shared/time-format';
 import { useCurrentTime } from '../shared/use-current-time';
 
 function describePause({ pausedUntil }: Pause, currentTime: DateTime): string {
-  if (pausedUntil === null) return 'They will wait until you resume them.';
+  if (pausedUntil === null) return 'None will come until you resume them.';
   const endTime = DateTime.fromISO(pausedUntil, { zone: currentTime.zone });
-  return `They will wait until ${formatUpcomingDay(endTime, currentTime)}.`;
+  return `None will come until ${formatUpcomingDay(endTime, currentTime)}.`;
 }
 
 export function PauseBanner({ pause }: { pause: Pause }): ReactElement {

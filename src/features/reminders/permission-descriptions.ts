@@ -23,35 +23,35 @@ export const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, PermissionD
   notifications: {
     icon: Bell,
     title: 'Notifications',
-    granted: 'This phone can tell you when it is time to pray.',
-    denied: 'So that this phone can tell you when it is time to pray.',
+    granted: 'You are told when it is time to pray.',
+    denied: 'To tell you when it is time to pray.',
     actionLabel: 'Allow notifications',
   },
   channel: {
     icon: BellRing,
     title: 'Prayer time alerts',
-    granted: 'Both the bell and the silent alerts are on.',
+    granted: 'The bell and silent alerts are on.',
     denied: 'One kind is switched off, so its prayer times do not appear.',
     actionLabel: 'Turn alerts on',
   },
   exactAlarms: {
     icon: AlarmClock,
     title: 'Alarms and reminders',
-    granted: 'Reminders come at the minute you chose.',
-    denied: 'Without this, a reminder can be up to an hour late.',
+    granted: 'Reminders come on the minute.',
+    denied: 'To remind you on the minute, and not up to an hour late.',
     actionLabel: 'Allow exact times',
   },
   fullScreen: {
     icon: Smartphone,
     title: 'Full screen',
-    granted: 'The verse can fill the screen while the phone is locked.',
-    denied: 'So that the verse can fill the screen while the phone is locked.',
+    granted: 'The verse can fill a locked screen.',
+    denied: 'To show the verse on a locked screen.',
     actionLabel: 'Allow full screen',
   },
   battery: {
     icon: BatteryMedium,
     title: 'Battery',
-    granted: 'Battery saving does not hold reminders back.',
+    granted: 'Battery saving causes no delay.',
     denied: 'Battery saving is on, which is usually fine. Turn it off here if reminders come late.',
     actionLabel: 'Open battery settings',
   },
@@ -64,7 +64,7 @@ export function describeDelivery(permissions: NotificationPermissions): string {
   }
   const delivery =
     permissions.fullScreen === 'granted'
-      ? 'At a prayer time, the verse fills your locked screen. If you are using the phone, a notification opens it.'
+      ? 'At a prayer time, the verse fills your locked screen. Unlocked, you get a notification.'
       : 'At a prayer time, a notification arrives. Tap it, and the verse fills the screen.';
   return permissions.exactAlarms === 'denied' ? `${delivery} It may come late.` : delivery;
 }

@@ -19,10 +19,16 @@ import { PERMISSION_DESCRIPTIONS } from './permission-descriptions';
 interface PermissionListProps {
   permissions: readonly NotificationPermission[];
   statuses: NotificationPermissions;
+  /** While it is denied, its action is a primary button below the list, not a link in its row. */
+  primaryPermission?: NotificationPermission;
 }
 
 /** Lists the `permissions` that exist on this phone, each with its reason and its system page. */
-export function PermissionList({ permissions, statuses }: PermissionListProps): ReactElement {
+export function PermissionList({
+  permissions,
+  statuses,
+  primaryPermission,
+}: PermissionListProps): ReactElement {
   const openSettingsMutation = useServiceMutation(openPermissionSettings);
   const applicablePermissions = permissions.filter((name) => statuses[name] !== 'notApplicable');
 
@@ -31,23 +37,23 @@ export function PermissionList({ permissions, statuses }: PermissionListProps): 
       <Card>
         {applicablePermissions.map((permission) => {
           const { icon, title, granted, denied, actionLabel } = PERMISSION_DESCRIPTIONS[permission];
-          return statuses[permission] === 'granted' ? (
-            <Row
-              key={permission}
-              icon={icon}
-              title={title}
-              subtitle={granted}
-              trailing={<Icon icon={Check} color="accent" />}
-            />
-          ) : (
+          const isGranted = statuses[permission] === 'granted';
+          return (
             <View key={permission}>
-              <Row icon={icon} title={title} subtitle={denied} />
-              <Button
-                label={actionLabel}
-                variant="link"
-                onPress={() => openSettingsMutation.mutate(permission)}
-                style={styles.action}
+              <Row
+                icon={icon}
+                title={title}
+                subtitle={isGranted ? granted : denied}
+                trailing={isGranted && <Icon icon={Check} color="accent" />}
               />
+              {!isGranted && permission !== primaryPermission && (
+                <Button
+                  label={actionLabel}
+                  variant="link"
+                  onPress={() => openSettingsMutation.mutate(permission)}
+                  style={styles.action}
+                />
+              )}
             </View>
           );
         })}
@@ -55,17 +61,24 @@ export function PermissionList({ permissions, statuses }: PermissionListProps): 
       {openSettingsMutation.isError && (
         <ErrorMessage message="That page did not open. Look for Verse Prayer in your phone’s settings." />
       )}
+      {primaryPermission && statuses[primaryPermission] === 'denied' && (
+        <Button
+          label={PERMISSION_DESCRIPTIONS[primaryPermission].actionLabel}
+          onPress={() => openSettingsMutation.mutate(primaryPermission)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
+  list: { gap: SPACING.lg },
   // Aligns the label with the row's text.
   action: {
     alignSelf: 'flex-start',
-    marginTop: -SPACING.lg,
+    marginTop: -SPACING.xl,
     paddingLeft: 48,
     paddingRight: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
 });

@@ -35,6 +35,16 @@ test('schedules a test reminder', async () => {
   expect(notificationScheduler.pendingTriggers).toHaveLength(1);
 });
 
+test('announces a scheduled test reminder', async () => {
+  const { screenReader } = await renderApp(await createSeededDependencies(), '/reminders');
+
+  await press('Send a test reminder');
+
+  expect(screenReader.announcedMessages).toEqual([
+    'It is on its way, and should arrive in a few seconds.',
+  ]);
+});
+
 test('reports a test reminder that the system rejects', async () => {
   const notificationScheduler = await renderReminderCheck();
   notificationScheduler.shouldRejectTrigger = () => true;

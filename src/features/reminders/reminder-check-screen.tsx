@@ -28,6 +28,8 @@ const CHECKED_PERMISSIONS: readonly NotificationPermission[] = [
   'battery',
 ];
 
+const TEST_SENT_MESSAGE = 'It is on its way, and should arrive in a few seconds.';
+
 export function ReminderCheckScreen(): ReactElement {
   const statusQuery = useNotificationStatus();
 
@@ -44,7 +46,10 @@ export function ReminderCheckScreen(): ReactElement {
 }
 
 function ReminderCheck({ status }: { status: NotificationStatus }): ReactElement {
-  const testMutation = useServiceMutation(sendTestReminder);
+  const testMutation = useServiceMutation(async (dependencies) => {
+    await sendTestReminder(dependencies);
+    dependencies.screenReader.announceMessage(TEST_SENT_MESSAGE);
+  });
   const canNotify = status.notifications === 'granted';
 
   return (
@@ -65,8 +70,8 @@ function ReminderCheck({ status }: { status: NotificationStatus }): ReactElement
         />
       )}
       {testMutation.isSuccess && (
-        <Text aria-live="polite" variant="caption" color="textMuted" isCentered>
-          It is on its way, and should arrive in a few seconds.
+        <Text variant="caption" color="textMuted" isCentered>
+          {TEST_SENT_MESSAGE}
         </Text>
       )}
       {testMutation.isError && (

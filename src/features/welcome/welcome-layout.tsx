@@ -34,7 +34,7 @@ export function WelcomeLayout({
       <Sky
         phase="dawn"
         minLandscapeHeight={hasLargeTitle ? 160 : 88}
-        sunRadius={hasLargeTitle ? 46 : 26}
+        sunRadius={hasLargeTitle ? 46 : 32}
         isSunRising
         footer={
           <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/render-app';
+import { press, renderApp, runAndSettle } from '../../../test/render-app';
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { getSettings } from '../../services/settings';
 
@@ -32,6 +32,14 @@ test.each([
   await press(label);
 
   expect(notificationScheduler.openedSettings).toEqual([permission]);
+});
+
+test('returns to the introduction on the back button', async () => {
+  const { backButton } = await openPermissionsStep({});
+
+  await runAndSettle(() => backButton.emitPress());
+
+  expect(screen.getByRole('button', { name: 'Begin' })).toBeVisible();
 });
 
 test('does not request the microphone', async () => {
