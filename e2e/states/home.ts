@@ -43,13 +43,17 @@ export const HOME_STATES: ScreenState[] = [
         ],
         schedules: [
           {
-            name: 'Before the house wakes and the day start',
+            name: 'Before the house wakes and the sun is up',
             weekdays: [1, 2, 3, 5, 6, 7],
             textRef: { kind: 'custom', id: 'prayer-1' },
           },
           { hour: 9, textRef: { kind: 'library', id: 'XYZ-1-1' } },
         ],
       }),
+  },
+  {
+    name: 'home-disabled-schedule',
+    open: (app) => app.start({ schedules: [{ ...SCHEDULES[0], enabled: false }, SCHEDULES[1]] }),
   },
   {
     name: 'home-notifications-denied',
@@ -82,7 +86,7 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'home-paused',
     open: async (app) => {
-      await app.start({ schedules: [{}] });
+      await app.start({ schedules: SCHEDULES.slice(0, 2) });
       await app.press('Pause reminders');
       await app.press('For a week');
       await app.waitForText('Reminders are paused');

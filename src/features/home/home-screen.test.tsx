@@ -52,15 +52,50 @@ test('cancels the triggers of a schedule that is switched off', async () => {
   expect(dependencies.notificationScheduler.pendingTriggers).toEqual([]);
 });
 
-test('shows a pause until it is resumed', async () => {
-  await renderApp(await createSeededDependencies({ schedules: [EVENING_SCHEDULE] }));
+describe('with every schedule disabled', () => {
+  async function renderDisabledHome() {
+    await renderApp(await createSeededDependencies({ schedules: [{ enabled: false }] }));
+  }
 
-  await press('Pause reminders');
-  await press('Until tomorrow');
-  expect(screen.getByText('They will wait until tomorrow.')).toBeVisible();
-  await press('Resume reminders');
+  test('labels the schedule as off', async () => {
+    await renderDisabledHome();
 
-  expect(screen.queryByText('Reminders are paused')).not.toBeOnTheScreen();
+    expect(screen.getByText('Off · Every day · Psalm 118:24')).toBeVisible();
+  });
+
+  test('offers no pause', async () => {
+    await renderDisabledHome();
+
+    expect(screen.queryByText('Pause reminders')).not.toBeOnTheScreen();
+  });
+});
+
+describe('during a pause', () => {
+  async function renderPausedHome() {
+    await renderApp(await createSeededDependencies({ schedules: [EVENING_SCHEDULE] }));
+    await press('Pause reminders');
+    await press('Until tomorrow');
+  }
+
+  test('says when the pause ends', async () => {
+    await renderPausedHome();
+
+    expect(screen.getByText('None will come until tomorrow.')).toBeVisible();
+  });
+
+  test('labels an enabled schedule as paused', async () => {
+    await renderPausedHome();
+
+    expect(screen.getByText('Paused · Every day · Psalm 4:8')).toBeVisible();
+  });
+
+  test('removes the banner when reminders are resumed', async () => {
+    await renderPausedHome();
+
+    await press('Resume reminders');
+
+    expect(screen.queryByText('Reminders are paused')).not.toBeOnTheScreen();
+  });
 });
 
 test('replaces a screen that throws with one that offers a retry', async () => {

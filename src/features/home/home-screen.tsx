@@ -51,7 +51,7 @@ export function HomeScreen(): ReactElement {
           {schedules.length === 0 ? (
             <NoSchedules />
           ) : (
-            <ScheduleList schedules={schedules} canPause={overview.pause === null} />
+            <ScheduleList schedules={schedules} isPaused={overview.pause !== null} />
           )}
         </View>
       </View>

@@ -14,11 +14,12 @@ import { ScheduleRow } from './schedule-row';
 
 interface ScheduleListProps {
   schedules: readonly TitledSchedule[];
-  canPause: boolean;
+  isPaused: boolean;
 }
 
-export function ScheduleList({ schedules, canPause }: ScheduleListProps): ReactElement {
+export function ScheduleList({ schedules, isPaused }: ScheduleListProps): ReactElement {
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
+  const canPause = !isPaused && schedules.some((schedule) => schedule.enabled);
 
   return (
     <View style={styles.list}>
@@ -35,7 +36,7 @@ export function ScheduleList({ schedules, canPause }: ScheduleListProps): ReactE
       </View>
       <Card>
         {schedules.map((schedule) => (
-          <ScheduleRow key={schedule.id} schedule={schedule} />
+          <ScheduleRow key={schedule.id} schedule={schedule} isPaused={isPaused} />
         ))}
       </Card>
       {canPause && (

@@ -18,19 +18,25 @@ import { useRegionalPreferences } from '../shared/use-regional-preferences';
 
 interface ScheduleRowProps {
   schedule: TitledSchedule;
+  isPaused: boolean;
 }
 
-export const ScheduleRow = memo(function ScheduleRow({ schedule }: ScheduleRowProps): ReactElement {
+export const ScheduleRow = memo(function ScheduleRow({
+  schedule,
+  isPaused,
+}: ScheduleRowProps): ReactElement {
   const preferences = useRegionalPreferences();
   const toggleMutation = useServiceMutation((dependencies, enabled: boolean) =>
     setScheduleEnabled(dependencies, schedule.id, enabled),
   );
   const isEnabled = toggleMutation.isPending ? toggleMutation.variables : schedule.enabled;
+  const isActive = isEnabled && !isPaused;
   const timeLabel = formatTime(schedule, preferences);
   const details = [
     describeWeekdays(schedule.weekdays, preferences.firstWeekday),
     describeScheduleText(schedule.textRef, schedule.textTitle),
   ];
+  if (!isActive) details.unshift(isEnabled ? 'Paused' : 'Off');
 
   return (
     <View style={styles.row}>
@@ -40,14 +46,21 @@ export const ScheduleRow = memo(function ScheduleRow({ schedule }: ScheduleRowPr
         onPress={() => router.navigate({ pathname: '/schedule/[id]', params: { id: schedule.id } })}
         style={styles.editButton}
       >
-        <SkyWindow phase={getSkyPhase(schedule.hour)} width={42} />
+        <View style={!isActive && styles.inactiveWindow}>
+          <SkyWindow phase={getSkyPhase(schedule.hour)} width={42} />
+        </View>
         <View style={styles.text}>
           {schedule.name !== '' && (
-            <Text variant="captionStrong" color="accent">
+            <Text variant="captionStrong" color={isActive ? 'accent' : 'textMuted'}>
               {schedule.name}
             </Text>
           )}
-          <TimeText time={schedule} maxFontScale={1.6} style={styles.time} />
+          <TimeText
+            time={schedule}
+            color={isActive ? 'text' : 'textMuted'}
+            maxFontScale={1.6}
+            style={styles.time}
+          />
           <Text variant="caption" color="textMuted">
             {details.join(' · ')}
           </Text>
@@ -77,7 +90,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  inactiveWindow: { opacity: 0.4 },
   text: { flex: 1 },
   time: { fontSize: 26, lineHeight: 30, marginTop: 2 },
-  toggle: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.lg },
+  toggle: { justifyContent: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.lg },
 });

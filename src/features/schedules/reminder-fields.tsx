@@ -52,7 +52,7 @@ export function ReminderFields({ values, onChange }: ReminderFieldsProps): React
       <SwitchRow
         icon={hasBell ? Volume2 : VolumeX}
         title="Soft bell"
-        subtitle={hasBell ? 'One quiet note' : 'Arrives in silence'}
+        subtitle={hasBell ? undefined : 'Arrives in silence'}
         isOn={hasBell}
         onChange={(isOn) => onChange({ sound: isOn ? 'bell' : 'silent' })}
       />

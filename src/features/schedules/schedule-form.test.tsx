@@ -61,6 +61,16 @@ test('clears the weekday message when a day is chosen', async () => {
   expect(screen.queryByText('Choose at least one day.')).toBeNull();
 });
 
+test('rejects a name of 41 characters', async () => {
+  await renderApp(await createSeededDependencies(), '/schedule/new');
+
+  await typeText('Name (optional)', 'a'.repeat(41));
+  await press('Save');
+
+  expect(screen.getByText('Keep the name to 40 characters.')).toBeVisible();
+  expect(screen.getByText('Not saved yet. Check the name.')).toBeVisible();
+});
+
 test('rejects a time that another schedule has', async () => {
   await renderApp(await createSeededDependencies({ schedules: [{ hour: 7 }] }), '/schedule/new');
 

@@ -85,15 +85,18 @@ export function ScheduleForm({ scheduleId, initialValues }: ScheduleFormProps): 
 
 function SaveFooter({ form }: { form: ScheduleFormState }): ReactElement {
   const { background, border } = useColors();
-  const { save: saveMessage, ...fieldMessages } = form.errorMessages;
+  const { save: saveMessage, time, weekdays, name } = form.errorMessages;
+  const invalidFields = [time && 'the time', weekdays && 'the days', name && 'the name'].filter(
+    Boolean,
+  );
 
   return (
     <View style={[styles.footer, { backgroundColor: background, borderColor: border }]}>
       <View style={styles.footerColumn}>
         {saveMessage !== undefined && <ErrorMessage message={saveMessage} />}
-        {Object.values(fieldMessages).some(Boolean) && (
+        {invalidFields.length > 0 && (
           <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
-            Not saved yet. See the note above.
+            {`Not saved yet. Check ${invalidFields.join(' and ')}.`}
           </Text>
         )}
         <Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />

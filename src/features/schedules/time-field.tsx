@@ -35,7 +35,7 @@ export function TimeField({ time, errorMessage, onChange }: TimeFieldProps): Rea
       >
         <Sky
           phase={getSkyPhase(time.hour)}
-          minLandscapeHeight={76}
+          minLandscapeHeight={68}
           sunRadius={17}
           sunX="80%"
           footer={<View style={styles.ground} />}
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   sky: { borderRadius: RADIUS.sheet },
   ground: { height: SPACING.sm },
-  time: { marginTop: SPACING.xxl, fontSize: 64, lineHeight: 70, textAlign: 'center' },
+  time: { marginTop: SPACING.xl, fontSize: 64, lineHeight: 70, textAlign: 'center' },
   hint: { marginTop: -SPACING.sm },
 });

@@ -69,6 +69,7 @@ export function useScheduleForm(
       if (isSubmitted) void trigger();
     },
     submitForm: () => {
+      if (saveMutation.isPending || saveMutation.isSuccess) return;
       // The keyboard would cover the messages beside Save.
       Keyboard.dismiss();
       void handleSubmit((input) => saveMutation.mutate(input))();
