@@ -94,7 +94,7 @@ function exceedsNoise({ weight, matchCount, match }: Alignment, spokenCount: num
   return weight > noiseWeight;
 }
 
-/** An isolated match in unrelated speech meets none of the three conditions, so it never adds up. */
+/** An isolated match in unrelated speech meets none of these conditions, so it never adds up. */
 function selectCurrentAlignment(
   { current, best }: AlignmentState,
   candidates: readonly Alignment[],
@@ -104,8 +104,14 @@ function selectCurrentAlignment(
   const continuation = ranked.find(
     ({ previous, weight }) => previous === current && weight > current.weight,
   );
-  const relocation = ranked.find(({ runWeight }) => runWeight >= MIN_RELOCATION_RUN_WEIGHT);
-  return improvement ?? continuation ?? relocation ?? current;
+  const relocations = ranked.filter(({ runWeight }) => runWeight >= MIN_RELOCATION_RUN_WEIGHT);
+  const next = improvement ?? continuation ?? relocations[0] ?? current;
+  // A repeated line also matches scattered words of the lines after it, but in shorter runs.
+  const repetition = relocations.find(
+    ({ match, runWeight }) =>
+      match.tokenRange.end <= next.match.tokenRange.start && runWeight > next.runWeight,
+  );
+  return repetition ?? next;
 }
 
 /** Keeps, for each target token, the recent alignment that a later match would extend. */

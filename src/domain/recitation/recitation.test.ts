@@ -131,6 +131,26 @@ describe('completion', () => {
     expect(reciteText(PSALM_136, OPENING_VERSES, REFRAIN).status).not.toBe('complete');
   });
 
+  test.each([
+    ['Cast all your anxiety on Him,', 'because He cares for you.'],
+    ['He who dwells in the shelter of the Most High', 'will abide in the shadow of the Almighty.'],
+    [`Give thanks to the God of gods. ${REFRAIN}`, `Give thanks to the Lord of lords. ${REFRAIN}`],
+  ])('does not take a repetition of %j for the line after it', (firstLine, secondLine) => {
+    expect(reciteText(`${firstLine}\n${secondLine}`, firstLine, firstLine).status).toBe(
+      'inProgress',
+    );
+  });
+
+  test('does not skip to the last word after a repeated line', () => {
+    const recitation = reciteText(
+      'Your people will be my people,\nand your God will be my God.',
+      'your people will be my people',
+      'your people will be my people and your god',
+    );
+
+    expect(recitation.status).toBe('inProgress');
+  });
+
   test('completes a text with a refrain at its last word', () => {
     expect(reciteText(PSALM_136, PSALM_136)).toMatchObject({
       status: 'complete',
@@ -202,6 +222,7 @@ describe('optional words', () => {
   test.each([
     'Jesus wept.\nSelah',
     '35 Jesus wept.',
+    '1. Jesus wept.',
     '11:35 Jesus wept.',
     '35Jesus wept.',
     '³⁵Jesus wept.',
@@ -220,6 +241,10 @@ describe('optional words', () => {
 
   test('requires a number inside a sentence', () => {
     expect(reciteText('He fasted 40 days', 'he fasted days').status).toBe('inProgress');
+  });
+
+  test('requires a number that ends a clause', () => {
+    expect(reciteText('the men of Jericho, 345;', 'the men of jericho').status).toBe('inProgress');
   });
 
   test('completes a text that consists of an optional word', () => {
@@ -482,6 +507,12 @@ describe('languages', () => {
     const recitation = speakUtterance(startRecitation(text, { locale }), transcript);
 
     expect(recitation.matchedWordIndexes).toEqual([]);
+  });
+
+  test('matches the two spellings of a nasal vowel in Hindi', () => {
+    const recitation = startRecitation('मैं यहाँ हूँ', { locale: 'hi-IN' });
+
+    expect(speakUtterance(recitation, 'मैं यहां हूं').status).toBe('complete');
   });
 
   test('highlights Chinese by character', () => {

@@ -11,7 +11,10 @@ interface WordToken {
 const MARKED_VERSE_NUMBER = /^(?:[[(]\d{1,3}[\])]|[⁰¹²³⁴-⁹]+)/;
 /** "16", "3:16" or the start of "16For", and not that of "144,000" or "16th". */
 const PLAIN_VERSE_NUMBER = /^\d{1,3}(?::\d{1,3})?(?![,.]?\d|(?:st|nd|rd|th)\b)/;
-const VERSE_END = /^\s*$|\n|[.!?,;:—’”'")。，；।]\s*$/;
+const LINE_START = /^\s*$|\n/;
+/** The last word of "the descendants of Arah, 775;". */
+const NUMBER_AT_CLAUSE_END = /^\d+[.,;]/;
+const VERSE_END = /[.!?,;:—’”'")。，；।]\s*$/;
 const CAPITALIZED_VERSE_START = /^\d+\s*[“‘"']?\p{Lu}\p{Ll}/u;
 /** The "a" of "a hundred", which has to match the "one" that "100" expands to. */
 const ARTICLE_OF_NUMBER = /^\W?a[\s-]+(?:hundred|thousand|million)/i;
@@ -45,6 +48,8 @@ export function tokenizeText(
 function findVerseNumber(textBeforeWord: string, wordAndNextWord: string): string | undefined {
   const plainNumber = PLAIN_VERSE_NUMBER.exec(wordAndNextWord)?.[0];
   if (plainNumber === undefined) return MARKED_VERSE_NUMBER.exec(wordAndNextWord)?.[0];
+  if (LINE_START.test(textBeforeWord)) return plainNumber;
+  if (NUMBER_AT_CLAUSE_END.test(wordAndNextWord)) return undefined;
   const isBetweenVerses =
     VERSE_END.test(textBeforeWord) || CAPITALIZED_VERSE_START.test(wordAndNextWord);
   return isBetweenVerses ? plainNumber : undefined;

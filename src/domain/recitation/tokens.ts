@@ -5,6 +5,9 @@ const APOSTROPHES = /[‘’‛ʻʼʹ′`´＇]/g;
 const ACCENTS = /(?<!n)\u0303|(?<!и)\u0306|[\u0300-\u0302\u0304\u0305\u0307-\u036f]/g;
 /** Prayer books print Hebrew and Arabic vowel points, and recognizers omit them. */
 const VOWEL_POINTS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u0652\u0670]/g;
+/** Hindi writes a nasal vowel with either mark: "हूँ" and "हूं". */
+const CANDRABINDU = /\u0901/g;
+const ANUSVARA = '\u0902';
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 /** Compatibility normalization would turn some emoji into letters or digits. */
 const EMOJI = /\p{Extended_Pictographic}|\d\ufe0f?\u20e3/gu;
@@ -47,6 +50,7 @@ function normalizeCharacters(word: string): string {
     .replace(ACCENTS, '')
     .normalize('NFC')
     .replace(VOWEL_POINTS, '')
+    .replace(CANDRABINDU, ANUSVARA)
     .replace(FORMAT_CHARACTERS, '')
     .replace(THOUSANDS_SEPARATORS, '')
     .replace(ZERO_MINUTES, '');
