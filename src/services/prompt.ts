@@ -1,5 +1,4 @@
 import type { DatabaseConnection } from '../database/connection';
-import { isOccurrenceSnoozed } from '../domain/scheduling/past-occurrences';
 import type { CompletionMethod, Session } from '../domain/scheduling/session';
 import type { PrayerText } from '../domain/text/prayer-text';
 import type { Dependencies } from './dependencies';
@@ -42,14 +41,15 @@ export async function findPromptText(
   };
 }
 
-/** Returns false when the session is absent, has ended or expired, or is snoozed. */
+/** Returns false when the session is absent, has ended or has expired. */
 export async function isPromptActive(
   dependencies: Dependencies,
   sessionId: string,
 ): Promise<boolean> {
-  const state = await getSchedulingState(dependencies);
+  // Marks an expired session as missed.
+  await getSchedulingState(dependencies);
   const session = await getSession(dependencies, sessionId);
-  return session?.state === 'open' && !isOccurrenceSnoozed(state, session.occurrenceKey);
+  return session?.state === 'open';
 }
 
 /**

@@ -29,7 +29,7 @@ export function useLinePractice(
   const [lineIndex, setLineIndex] = useState(0);
   const [hasBegun, setHasBegun] = useState(false);
   const [isLineComplete, setIsLineComplete] = useState(false);
-  const [listensAfterPlayback, setListensAfterPlayback] = useState(false);
+  const [shouldListenAfterPlayback, setShouldListenAfterPlayback] = useState(false);
   const [isVoiceFailureDismissed, setIsVoiceFailureDismissed] = useState(false);
 
   const speechText = { text: practiceLines[lineIndex] ?? '', locale };
@@ -37,7 +37,7 @@ export function useLinePractice(
   const playback = usePlayback(speechText, (outcome) => {
     const canContinue =
       outcome === 'finished' || (outcome !== 'stopped' && isVoiceFailureDismissed);
-    if (canContinue && listensAfterPlayback && recitation.availability === 'available') {
+    if (canContinue && shouldListenAfterPlayback && recitation.availability === 'available') {
       recitation.listening.start();
     }
   });
@@ -45,7 +45,7 @@ export function useLinePractice(
   function resetLine(): void {
     // A microphone that the user has closed or declined stays closed until the next tap on it.
     if (playback.status !== 'playing') {
-      setListensAfterPlayback(recitation.listening.isActive || isLineComplete);
+      setShouldListenAfterPlayback(recitation.listening.isActive || isLineComplete);
     }
     setIsLineComplete(false);
     recitation.reset();
@@ -67,7 +67,7 @@ export function useLinePractice(
 
   function beginPractice(): void {
     replayLine();
-    setListensAfterPlayback(true);
+    setShouldListenAfterPlayback(true);
   }
 
   const selectNextLine = useEffectEvent(() => selectLine(lineIndex + 1));

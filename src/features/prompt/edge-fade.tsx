@@ -14,14 +14,14 @@ export const EdgeFade = memo(function EdgeFade({ edge, color }: EdgeFadeProps): 
 
   return (
     <View aria-hidden style={[styles.fade, styles[edge]]}>
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0.05} stopColor={color} stopOpacity={edge === 'top' ? 1 : 0} />
             <Stop offset={0.95} stopColor={color} stopOpacity={edge === 'top' ? 0 : 1} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

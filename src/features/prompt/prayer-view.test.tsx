@@ -105,6 +105,17 @@ describe('completion', () => {
     expect(queryAmen()).toBeOnTheScreen();
   });
 
+  test('keeps the progress when a similar line follows a playback', async () => {
+    const prompt = await startReciting({ body: 'Grant us mercy.\nGrant us peace.' });
+    await emitTranscript(prompt, 'grant us mercy');
+    await press('Listen');
+
+    await press('Speak it aloud');
+    await emitTranscript(prompt, 'grant us peace');
+
+    expect(queryAmen()).toBeOnTheScreen();
+  });
+
   test('uses the relaxed threshold from the settings', async () => {
     const prompt = await startReciting({ settings: { strictness: 'relaxed' } });
 
@@ -224,7 +235,7 @@ describe('the microphone', () => {
   test.each([
     ['a denied permission', { permission: 'denied' }],
     ['no recognizer', { hasSystemService: false, onDeviceModel: 'unsupported' }],
-  ])('gives way to the affirm note with %s', async (_, speechRecognizer) => {
+  ])('is replaced by the affirm note with %s', async (_, speechRecognizer) => {
     await renderPrompt({ fakes: { speechRecognizer } });
 
     expect(queryMicrophone()).toBeNull();

@@ -16,6 +16,7 @@ export function useRecitationAvailability(
   { text, locale }: SpeechText,
   { state: { status } }: Listening,
 ): RecitationAvailability {
+  // Checks line by line, so that a long text is not split into words.
   const hasWords = useMemo(() => text.split('\n').some(hasRecitableWords), [text]);
   const query = useUserQuery(['microphoneAvailability', locale], (dependencies) =>
     getMicrophoneAvailability(dependencies, locale),

@@ -5,6 +5,7 @@ import {
   createRecitation,
   type Recitation,
 } from '../../domain/recitation/recitation';
+import type { RecognitionResult } from '../../domain/recitation/transcript';
 import type { SpeechText } from '../../domain/speech/speech-text';
 import { useSettings } from '../shared/use-settings';
 import { NO_HIGHLIGHT, type TextHighlight } from './highlighted-text';
@@ -48,14 +49,17 @@ export function useRecitation(speechText: SpeechText, onComplete: () => void): L
   // Null until the microphone first opens, because preparing a long text takes time.
   const [progress, setProgress] = useState<Recitation | null>(null);
 
-  function getOrCreateProgress(current: Recitation | null): Recitation {
-    return current ?? createRecitation(speechText.text, { strictness, locale });
+  function applyResult(result: RecognitionResult): void {
+    setProgress((current) => {
+      const recitation = current ?? createRecitation(speechText.text, { strictness, locale });
+      return applyRecognitionResult(recitation, result);
+    });
   }
 
   const listening = useListening(speechText, {
-    onStart: () => setProgress(getOrCreateProgress),
-    onResult: (result) =>
-      setProgress((current) => applyRecognitionResult(getOrCreateProgress(current), result)),
+    // Ends the utterance of a cancelled run, which the first new result would otherwise revise.
+    onStart: () => applyResult({ transcript: '', isFinal: true }),
+    onResult: applyResult,
   });
   const availability = useRecitationAvailability(speechText, listening);
   const repeatInvitation = useRepeatInvitation(speechText.text, progress, listening);

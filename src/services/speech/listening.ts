@@ -4,6 +4,7 @@ import type {
   RecognitionOptions,
   SpeechRecognizer,
 } from '../../adapters/speech-recognizer';
+import type { RecognitionResult } from '../../domain/recitation/transcript';
 import { listContextualStrings } from '../../domain/speech/contextual-strings';
 import type { SpeechText } from '../../domain/speech/speech-text';
 import type { Dependencies } from '../dependencies';
@@ -15,7 +16,7 @@ export interface ListeningCallbacks {
   onBeforeStart?(): void;
   /** Called at most once, when the microphone is open. */
   onStart(): void;
-  onResult(result: { transcript: string; isFinal: boolean }): void;
+  onResult(result: RecognitionResult): void;
   /** `level` is between 0 (silence) and 1. */
   onVolume?(level: number): void;
 }
