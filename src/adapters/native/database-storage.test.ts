@@ -6,8 +6,12 @@ import { Platform } from 'react-native';
 import { databaseStorage } from './database-storage';
 
 const mockExcludeFromCloudBackup = jest.fn();
+const mockDatabase = {
+  execute: async (_sql, [value]) => ({ rows: [{ value }], rowsAffected: 0 }),
+  executeSync: jest.fn(),
+};
 
-jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
+jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn(() => mockDatabase) }));
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'id' }));
 jest.mock('../../../assets/library.db', () => 1, { virtual: true });
@@ -28,12 +32,15 @@ async function createUserDatabaseFiles() {
 }
 
 test('returns the rows of a statement with bound parameters', async () => {
-  const execute = async (_sql, [value]) => ({ rows: [{ value }], rowsAffected: 0 });
-  open.mockReturnValue({ execute });
-
   const database = await databaseStorage.openUserDatabase();
 
   expect(await database.execute('SELECT ? AS value', [7])).toEqual([{ value: 7 }]);
+});
+
+test('keeps temporary storage in memory', async () => {
+  await databaseStorage.openUserDatabase();
+
+  expect(mockDatabase.executeSync).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
 });
 
 test('opens the library read-only at its decoded path', async () => {

@@ -22,6 +22,8 @@ function openDatabaseFile(fileUri: string, options: { readOnly: boolean }): SqlD
   // op-sqlite takes a decoded path, not a URI.
   const { dir, base } = Paths.parse(fileUri);
   const database = open({ location: dir, name: base, ...options });
+  // Android 12 and lower has no temporary directory, so a large sort or statement journal fails.
+  database.executeSync('PRAGMA temp_store = MEMORY');
 
   return {
     async execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
