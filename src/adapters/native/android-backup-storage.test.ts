@@ -4,10 +4,11 @@ import { androidBackupStorage } from './android-backup-storage';
 
 const DIRECTORY = { uri: Paths.document.uri, name: null, bookmark: null };
 
-function rejectPickerWith(code) {
-  const error = Object.assign(new Error(code), { code });
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(error);
-}
+const mockRequestDirectory = jest.fn();
+
+jest.mock('expo-file-system/legacy', () => ({
+  StorageAccessFramework: { requestDirectoryPermissionsAsync: () => mockRequestDirectory() },
+}));
 
 test.each([
   ['com.android.externalstorage.documents/tree/primary%3APrayers', 'Prayers'],
@@ -15,21 +16,19 @@ test.each([
   ['com.android.externalstorage.documents/tree/1A2B-3C4D%3A', null],
   ['com.example.cloud/tree/acc%3D1%3Bdoc%3D42', null],
 ])('names the directory %s as %j', async (path, expectedName) => {
-  jest
-    .spyOn(Directory, 'pickDirectoryAsync')
-    .mockResolvedValue(new Directory(`content://${path}/`));
+  mockRequestDirectory.mockResolvedValue({ granted: true, directoryUri: `content://${path}` });
 
   expect((await androidBackupStorage.pickDirectory()).name).toBe(expectedName);
 });
 
 test('returns null when the picker is cancelled', async () => {
-  rejectPickerWith('ERR_PICKER_CANCELLED');
+  mockRequestDirectory.mockResolvedValue({ granted: false });
 
   expect(await androidBackupStorage.pickDirectory()).toBeNull();
 });
 
 test('rejects when the picker fails', async () => {
-  rejectPickerWith('ERR_UNEXPECTED');
+  mockRequestDirectory.mockRejectedValue(new Error('ERR_UNEXPECTED'));
 
   await expect(androidBackupStorage.pickDirectory()).rejects.toThrow('ERR_UNEXPECTED');
 });

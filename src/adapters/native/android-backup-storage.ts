@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 
 import type { BackupStorage } from '../backup-storage';
 
@@ -10,23 +11,18 @@ function getDirectoryName(directory: Directory): string | null {
   return directory.name.replace(/^[^:]*:/, '') || null;
 }
 
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
-}
-
 /**
  * Uses the Storage Access Framework, whose permission the picker persists. A file's id is the URI
  * that the provider assigned, which cannot be derived from its name.
  */
 export const androidBackupStorage: BackupStorage = {
   async pickDirectory() {
-    try {
-      const directory = await Directory.pickDirectoryAsync();
-      return { uri: directory.uri, name: getDirectoryName(directory), bookmark: null };
-    } catch (error) {
-      if (isCancellation(error)) return null;
-      throw error;
-    }
+    // `Directory.pickDirectoryAsync` is bound to the first activity of the process. It fails in
+    // MainActivity once a PromptActivity that started the process has been destroyed behind it.
+    const permission = await StorageAccessFramework.requestDirectoryPermissionsAsync();
+    if (!permission.granted) return null;
+    const directory = new Directory(permission.directoryUri);
+    return { uri: directory.uri, name: getDirectoryName(directory), bookmark: null };
   },
 
   resolveDirectory: async (directory) => (new Directory(directory.uri).exists ? directory : null),
