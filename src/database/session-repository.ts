@@ -103,13 +103,15 @@ export async function markSessionMissed(executor: SqlExecutor, id: string): Prom
   );
 }
 
-export async function deleteMissedSession(
+/** Deletes the occurrence's session if it is open or missed. */
+export async function deleteUnansweredSession(
   executor: SqlExecutor,
   occurrenceKey: string,
 ): Promise<void> {
-  await executor.execute("DELETE FROM sessions WHERE occurrence_key = ? AND state = 'missed'", [
-    occurrenceKey,
-  ]);
+  await executor.execute(
+    "DELETE FROM sessions WHERE occurrence_key = ? AND state IN ('open', 'missed')",
+    [occurrenceKey],
+  );
 }
 
 /**

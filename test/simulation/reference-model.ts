@@ -57,14 +57,17 @@ export class ReferenceModel {
 
   snoozeDuePrompt(zone: string, time: number): void {
     const prompt = this.findDuePrompt(zone, time);
-    if (prompt) this.snooze = { key: prompt.key, endTime: time + 15 * MINUTE_MS };
+    if (!prompt) return;
+
+    this.snooze = { key: prompt.key, endTime: time + 15 * MINUTE_MS };
+    this.removeOpenSession(prompt.key);
   }
 
   /** Returns the prompt that the app must show when it is open at `time`. */
   openSession(zone: string, time: number): ExpectedPrompt | null {
     this.expirePrompts(zone, time);
 
-    const resumedSession = this.openSessions.find(({ prompt }) => !this.isSnoozed(prompt, time));
+    const [resumedSession] = this.openSessions;
     if (resumedSession) return resumedSession.prompt;
 
     const prompt = this.findDuePrompt(zone, time);
@@ -74,7 +77,7 @@ export class ReferenceModel {
 
   endSession({ key }: ExpectedPrompt): void {
     this.answeredKeys.add(key);
-    this.openSessions = this.openSessions.filter(({ prompt }) => prompt.key !== key);
+    this.removeOpenSession(key);
   }
 
   expireSessions(time: number): void {
@@ -93,6 +96,10 @@ export class ReferenceModel {
     for (const { key } of this.listUnansweredPrompts(zone, startTime, time)) {
       if (key !== latestKey && !this.expiryTimes.has(key)) this.expiryTimes.set(key, time);
     }
+  }
+
+  private removeOpenSession(key: string): void {
+    this.openSessions = this.openSessions.filter(({ prompt }) => prompt.key !== key);
   }
 
   private hasOpenSession(key: string): boolean {

@@ -1,9 +1,9 @@
 import {
-  deleteMissedSession,
+  deleteUnansweredSession,
   insertOccurrenceSessions,
   listOpenSessions,
 } from '../../database/session-repository';
-import { findDueOccurrence, isOccurrenceSnoozed } from '../../domain/scheduling/past-occurrences';
+import { findDueOccurrence } from '../../domain/scheduling/past-occurrences';
 import {
   assignOccurrence,
   createSessionText,
@@ -15,8 +15,8 @@ import type { SchedulingDependencies } from './scheduling-dependencies';
 import { refreshSchedulingState } from './scheduling-state';
 
 /**
- * Returns the session that the Prompt must show: the newest open one that is not snoozed, else a
- * new one for the due occurrence, else null.
+ * Returns the session that the Prompt must show: the newest open one, else a new one for the due
+ * occurrence, else null.
  */
 export function openDueSession({
   userDatabase,
@@ -28,11 +28,8 @@ export function openDueSession({
     const currentTime = clock.getCurrentTime();
     const state = await refreshSchedulingState(transaction, currentTime);
 
-    const openSessions = await listOpenSessions(transaction);
-    const resumedSession = openSessions.find(
-      ({ occurrenceKey }) => !isOccurrenceSnoozed(state, occurrenceKey),
-    );
-    if (resumedSession) return resumedSession;
+    const [openSession] = await listOpenSessions(transaction);
+    if (openSession) return openSession;
 
     const occurrence = findDueOccurrence(state);
     if (occurrence === null) return null;
@@ -46,7 +43,7 @@ export function openDueSession({
     };
 
     // A clock that was ahead may have recorded this occurrence as missed.
-    await deleteMissedSession(transaction, occurrence.key);
+    await deleteUnansweredSession(transaction, occurrence.key);
     const [insertedSession] = await insertOccurrenceSessions(transaction, [session]);
     return insertedSession ?? null;
   });

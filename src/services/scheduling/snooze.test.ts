@@ -10,6 +10,8 @@ import { openDueSession } from './due-session';
 import { handleAppLaunch, handleNotificationEvent } from './lifecycle';
 import { recordMissedSessions } from './missed-sessions';
 import { getPromptOverview } from './next-prompt';
+import { pauseReminders } from './pause';
+import { setScheduleEnabled } from './schedules';
 import { snoozeDuePrompt } from './snooze';
 
 let dependencies;
@@ -42,24 +44,42 @@ test.each([
   expect(await describeSessions(dependencies)).toEqual(expectedSessions);
 });
 
-test('an open session resumes only when its snooze ends', async () => {
-  const session = await openDueSession(dependencies);
+describe('a prompt that is snoozed while its session is open', () => {
+  let scheduleId;
 
-  await snoozeDuePrompt(dependencies);
+  beforeEach(async () => {
+    ({ scheduleId } = await openDueSession(dependencies));
+    await snoozeDuePrompt(dependencies);
+  });
 
-  expect(await openSessionAt(dependencies, '2027-01-08T07:16')).toBeNull();
-  expect(await openSessionAt(dependencies, '2027-01-08T07:17')).toEqual(session);
-});
+  test.each([
+    ['2027-01-08T07:16', []],
+    ['2027-01-08T07:17', ['2027-01-08 07:00 open']],
+  ])('at %s opens %j', async (localTime, expectedSessions) => {
+    await openSessionAt(dependencies, localTime);
 
-test('the end of a snooze does not displace a session that was opened during it', async () => {
-  await addSchedule(dependencies, '07:10');
-  await openDueSession(dependencies);
-  await snoozeDuePrompt(dependencies);
-  await openSessionAt(dependencies, '2027-01-08T07:10');
+    expect(await describeSessions(dependencies)).toEqual(expectedSessions);
+  });
 
-  const session = await openSessionAt(dependencies, '2027-01-08T07:17');
+  test('does not reopen during a pause', async () => {
+    await pauseReminders(dependencies, 'untilTomorrow');
 
-  expect(session.scheduledFor).toBe('2027-01-08T07:10:00.000+00:00');
+    expect(await openSessionAt(dependencies, '2027-01-08T07:17')).toBeNull();
+  });
+
+  test('does not reopen after its schedule is disabled', async () => {
+    await setScheduleEnabled(dependencies, scheduleId, false);
+
+    expect(await openSessionAt(dependencies, '2027-01-08T07:17')).toBeNull();
+  });
+
+  test('does not reopen after a later occurrence has begun', async () => {
+    await addSchedule(dependencies, '12:00');
+
+    const session = await openSessionAt(dependencies, '2027-01-08T12:05');
+
+    expect(session.scheduledFor).toBe('2027-01-08T12:00:00.000+00:00');
+  });
 });
 
 test('a snooze ends on a whole second', async () => {

@@ -1,3 +1,4 @@
+import { deleteUnansweredSession } from '../../database/session-repository';
 import { writeDeviceSettings } from '../../database/settings-repository';
 import { createSnooze } from '../../domain/scheduling/notification-state';
 import { findDueOccurrence } from '../../domain/scheduling/past-occurrences';
@@ -13,6 +14,9 @@ export async function snoozeDuePrompt(dependencies: SchedulingDependencies): Pro
     const currentTime = clock.getCurrentTime();
     const occurrence = findDueOccurrence(await refreshSchedulingState(transaction, currentTime));
     if (occurrence === null) return;
+
+    // An open session would resume even after a pause, an edit or a later occurrence.
+    await deleteUnansweredSession(transaction, occurrence.key);
     await writeDeviceSettings(transaction, { snooze: createSnooze(occurrence.key, currentTime) });
   });
   await reconcileNotifications(dependencies);
