@@ -11,7 +11,7 @@ import { readSettings, writeSettings } from './settings-repository';
 
 const SESSION_PAGE_SIZE = 500;
 
-/** Returns a number that increases with every change to the user's data. */
+/** Returns a number that increases with every change that needs a backup. */
 export async function readDataRevision(executor: SqlExecutor): Promise<number> {
   const [row] = await executor.execute<{ revision: number }>('SELECT revision FROM data_revision');
   if (row === undefined) throw new Error('data_revision must have 1 row, found 0');

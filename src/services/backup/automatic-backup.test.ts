@@ -1,7 +1,9 @@
+import { addSchedule, completeSessionAt, openSessionAt } from '../../../test/scheduling-helpers';
 import { addPrayer, MINIMAL_EXPORT, restoreFileText } from '../../../test/storage-helpers';
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { parseBackupFile } from '../../domain/backup/backup-file';
 import { createDependencies } from '../dependencies';
+import { recordMissedSessions } from '../scheduling/missed-sessions';
 import { getSettings, updateDeviceSettings } from '../settings';
 import {
   chooseBackupDirectory,
@@ -156,6 +158,27 @@ describe('after a directory is chosen at 06:00', () => {
     await writeBackupNow(dependencies);
 
     expect((await getSettings(dependencies)).backupDirectory).toEqual(movedDirectory);
+  });
+});
+
+describe('when a Prompt opens a day after the last backup', () => {
+  beforeEach(async () => {
+    await addSchedule(dependencies, '07:00');
+    await chooseBackupDirectory(dependencies);
+    await openSessionAt(dependencies, '2027-01-09T07:00');
+    await recordMissedSessions(dependencies);
+  });
+
+  test('writes nothing for the open and missed sessions', async () => {
+    expect(await writeBackupIfDue(dependencies)).toBe('skipped');
+  });
+
+  test('writes the completion at once', async () => {
+    await writeBackupIfDue(dependencies);
+
+    await completeSessionAt(dependencies, '2027-01-09T07:01');
+
+    expect(await writeBackupIfDue(dependencies)).toBe('written');
   });
 });
 
