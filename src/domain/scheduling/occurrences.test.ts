@@ -77,6 +77,14 @@ test('keeps the date of an occurrence that a gap moves past midnight', () => {
   ]);
 });
 
+test('omits a date that the zone skips, instead of repeating the next day', () => {
+  const range = createRange('2011-12-29', '2012-01-01', 'Pacific/Apia');
+
+  const occurrences = listOccurrences(createDailySchedule(7, 0), range);
+
+  expect(formatTimes(occurrences)).toEqual(['2011-12-29T07:00-10:00', '2011-12-31T07:00+14:00']);
+});
+
 test('finds the soonest occurrence when a gap at midnight reorders two dates', () => {
   const schedules = [createDailySchedule(0, 10), createDailySchedule(23, 30)];
   const start = DateTime.fromISO('2027-03-27T22:00', { zone: 'America/Nuuk' });

@@ -33,8 +33,15 @@ export function formatOccurrenceKey(
   return `${id}/${localDate}T${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
 
-/** A time in a daylight-saving gap moves forward, and a repeated time takes its first instant. */
-function resolveLocalTime(date: DateTime, { hour, minute }: Recurrence, zone: Zone): DateTime {
+/**
+ * A time in a daylight-saving gap moves forward, and a repeated time takes its first instant.
+ * Returns null when `zone` skips the whole of `date`, by moving across the date line.
+ */
+function resolveLocalTime(
+  date: DateTime,
+  { hour, minute }: Recurrence,
+  zone: Zone,
+): DateTime | null {
   const wallClockMillis = date.toMillis() + (hour * 60 + minute) * MINUTE_MS;
   const previousOffset = zone.offset(wallClockMillis - DAY_MS);
   const time = DateTime.fromMillis(wallClockMillis - previousOffset * MINUTE_MS, { zone });
@@ -43,7 +50,9 @@ function resolveLocalTime(date: DateTime, { hour, minute }: Recurrence, zone: Zo
   if (time.offset === previousOffset) return time;
 
   const { year, month, day } = date;
-  return DateTime.fromObject({ year, month, day, hour, minute }, { zone });
+  const resolvedTime = DateTime.fromObject({ year, month, day, hour, minute }, { zone });
+  const isDateSkipped = resolvedTime.day !== day && resolvedTime.hour === hour;
+  return isDateSkipped ? null : resolvedTime;
 }
 
 /** Calendar dates are held in UTC, where every day has 24 hours. */
@@ -74,7 +83,8 @@ function listOccurrencesOnDate<Source extends Recurrence>(
     if (!schedule.weekdays.includes(date.weekday) || !includesKey(key)) return [];
 
     const scheduledFor = resolveLocalTime(date, schedule, start.zone);
-    return scheduledFor >= start ? [{ key, schedule, localDate, scheduledFor }] : [];
+    if (scheduledFor === null || scheduledFor < start) return [];
+    return [{ key, schedule, localDate, scheduledFor }];
   });
 }
 
