@@ -12,7 +12,12 @@ export function formatUtcTimestamp(time: DateTime): string {
   return formatLocalTimestamp(time.toUTC());
 }
 
+/** Returns the `YYYY-MM-DD` date of `timestamp` at its own offset. */
+export function getTimestampDate(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
+
 /** Formats the calendar date of `time`, in its own zone, as `YYYY-MM-DD`. */
 export function formatLocalDate(time: DateTime): string {
-  return formatLocalTimestamp(time).slice(0, 'YYYY-MM-DD'.length);
+  return getTimestampDate(formatLocalTimestamp(time));
 }

@@ -25,15 +25,21 @@ test('rejects every proper prefix of a file as truncated', () => {
   }
 });
 
-test.each(['%PDF-1.7', '{\\rtf1}', 'title,body', 'null', '7', '[]', '{}', '{"version":3}'])(
-  'rejects %s as foreign',
-  (fileText) => {
-    expect(getErrorCause(fileText)).toEqual({ kind: 'foreign' });
-  },
-);
+test.each([
+  '%PDF-1.7',
+  '{\\rtf1}',
+  'title,body',
+  'null',
+  '7',
+  '[]',
+  '{}',
+  '{"version":3,"sessions":[]}',
+])('rejects %s as foreign', (fileText) => {
+  expect(getErrorCause(fileText)).toEqual({ kind: 'foreign' });
+});
 
 test('rejects a newer version before it validates the fields', () => {
-  expect(getErrorCause('{"version":2,"sessions":{}}')).toEqual({
+  expect(getErrorCause('{"version":2,"customPrayers":{},"sessions":{}}')).toEqual({
     kind: 'newerVersion',
     version: 2,
   });
@@ -62,6 +68,7 @@ test.each([
   ['customPrayers.0.title', ' '],
   ['customPrayers.0.title', 'a'.repeat(81)],
   ['customPrayers.0.body', 'a'.repeat(4001)],
+  ['customPrayers.0.locale', 'Old English'],
   ['favourites.0.textRef.kind', 'rotate'],
   ['schedules.0.minute', 1.5],
   ['schedules.0.weekdays', []],
@@ -71,6 +78,7 @@ test.each([
   ['sessions.0.localDate', '2026-13-01'],
   ['sessions.0.completedAt', null],
   ['sessions.0.method', null],
+  ['settings.locale', ''],
   ['settings.ttsRate', 9],
   ['settings.rotateIndex', -1],
 ])('names the path of an invalid %s (case %#)', (path, value) => {

@@ -6,13 +6,16 @@ import { settingsSchema } from '../settings/settings';
 import { localDateSchema, localTimestampSchema, utcTimestampSchema } from './timestamp-schemas';
 
 export const BACKUP_FILE_VERSION = 1;
-const MAX_RAW_TEXT_LENGTH = 100_000;
+/** Holds the longest prayer even when its accents are decomposed. */
+const MAX_RAW_TEXT_LENGTH = 20_000;
+const LANGUAGE_TAG_PATTERN = /^[a-z]{2,3}(?:[-_][a-z\d]{1,8}){0,8}$/i;
 
 const prayerFields = customPrayerInputSchema.entries;
 const scheduleFields = scheduleInputSchema.entries;
 const idSchema = v.pipe(v.string(), v.nonEmpty());
+const localeSchema = v.pipe(v.string(), v.regex(LANGUAGE_TAG_PATTERN));
 
-/** Rejects a text of megabytes before `schema` normalizes it and counts its code points. */
+/** Rejects an overlong text before `schema` normalizes it, which can take quadratic time. */
 function limitRawLength(schema: v.GenericSchema<string>): v.GenericSchema<string> {
   return v.pipe(v.string(), v.maxLength(MAX_RAW_TEXT_LENGTH), schema);
 }
@@ -21,7 +24,7 @@ const customPrayerSchema = v.object({
   id: idSchema,
   title: limitRawLength(prayerFields.title),
   body: limitRawLength(prayerFields.body),
-  locale: v.nullish(prayerFields.locale),
+  locale: v.nullish(localeSchema),
   createdAt: utcTimestampSchema,
   updatedAt: utcTimestampSchema,
 });
@@ -47,8 +50,8 @@ const sessionSchema = v.pipe(
     textRef: scheduleFields.textRef,
     rotationKind: v.nullish(v.picklist(['favourites', 'collection']), null),
     titleSnapshot: v.nullish(v.string()),
-    textSnapshot: v.nullish(v.string(), null),
-    localeSnapshot: v.nullish(prayerFields.locale, null),
+    textSnapshot: v.nullish(v.string()),
+    localeSnapshot: v.nullish(localeSchema, null),
     localDate: v.nullish(localDateSchema),
     scheduledFor: v.nullish(localTimestampSchema, null),
     openedAt: localTimestampSchema,
@@ -65,7 +68,7 @@ const sessionSchema = v.pipe(
     ['method'],
   ),
   v.forward(
-    v.check(({ state, textSnapshot }) => state === 'missed' || textSnapshot !== null),
+    v.check(({ state, textSnapshot }) => state === 'missed' || typeof textSnapshot === 'string'),
     ['textSnapshot'],
   ),
 );
@@ -78,7 +81,10 @@ export const backupFileSchema = v.object({
   favourites: v.array(favouriteSchema),
   schedules: v.array(scheduleSchema),
   sessions: v.array(sessionSchema),
-  settings: settingsSchema,
+  settings: v.object({
+    ...settingsSchema.entries,
+    locale: v.optional(localeSchema, settingsSchema.entries.locale.default),
+  }),
 });
 
 export type ValidatedFile = v.InferOutput<typeof backupFileSchema>;

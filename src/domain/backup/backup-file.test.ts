@@ -54,12 +54,29 @@ test("converts a prayer's timestamp to UTC", () => {
   expect(parseBackupFile(fileText).customPrayers[0].createdAt).toBe('2026-12-01T08:00:00.000Z');
 });
 
+test.each(['20261213', '2026-W50-7', '2026-12-13T00:00:00+09:00'])(
+  'reads the localDate %s as 2026-12-13',
+  (localDate) => {
+    expect(parseSession('localDate', localDate).localDate).toBe('2026-12-13');
+  },
+);
+
 test('derives localDate from scheduledFor at its own offset', () => {
   expect(parseBackupFile(MINIMAL_EXPORT).sessions[0].localDate).toBe('2026-12-14');
 });
 
 test('derives localDate from openedAt when the session was not scheduled', () => {
   expect(parseSession('scheduledFor', null).localDate).toBe('2026-12-15');
+});
+
+test("derives a session's title from its prayer", () => {
+  expect(parseBackupFile(MINIMAL_EXPORT).sessions[0].titleSnapshot).toBe('Before a journey');
+});
+
+test("derives a session's title from its passage", () => {
+  const session = parseSession('textRef', { kind: 'library', id: 'PSA-23-1-6' });
+
+  expect(session.titleSnapshot).toBe('Psalm 23:1–6');
 });
 
 test.each([
@@ -70,8 +87,12 @@ test.each([
     'Give me a quiet heart, a ready hand…',
   ],
   ['主'.repeat(50), `${'主'.repeat(40)}…`],
-])('derives the title of %j as %j', (text, expectedTitle) => {
-  expect(parseSession('textSnapshot', text).titleSnapshot).toBe(expectedTitle);
+])('derives the title of the deleted prayer %j as %j', (textSnapshot, expectedTitle) => {
+  const sessions = [{ ...JSON_FILE.sessions[0], textSnapshot }];
+
+  const file = parseBackupFile(JSON.stringify({ ...JSON_FILE, customPrayers: [], sessions }));
+
+  expect(file.sessions[0].titleSnapshot).toBe(expectedTitle);
 });
 
 test('derives the occurrence key for only the first session of an occurrence', () => {

@@ -1,8 +1,11 @@
 import { DateTime } from 'luxon';
 
 import { formatOccurrenceKey } from '../scheduling/occurrences';
-import type { Session } from '../scheduling/session';
+import { EMPTY_SNAPSHOT, type Session } from '../scheduling/session';
+import { parsePassageId } from '../scripture/passage-id';
+import { formatReference } from '../scripture/reference';
 import { FAVOURITES_ROTATION_REF, type ScheduleTextRef } from '../text/text-ref';
+import { getTimestampDate } from '../timestamps';
 import type { ValidatedFile, ValidatedSession } from './backup-file-schema';
 import type { UserData } from './user-data';
 
@@ -10,16 +13,28 @@ import type { UserData } from './user-data';
 const TITLE_PREFIX_PATTERN = /^.{0,40}/u;
 
 /** Returns the first line of `text`, shortened at a word boundary where it has one. */
-function deriveTitle(text: string): string {
+function formatFirstLine(text: string): string {
   const [firstLine = ''] = text.trim().split(/[\r\n]/, 1);
   const prefix = TITLE_PREFIX_PATTERN.exec(firstLine)?.[0] ?? '';
   if (prefix === firstLine) return prefix.replace(/[\s,;:]+$/, '');
   return `${prefix.replace(/[,;:.]?\s+\S*$/, '')}…`;
 }
 
+/** Returns the title of the session's passage or prayer, else the opening of its words. */
+function deriveTitle(
+  { textRef, textSnapshot }: ValidatedSession,
+  titlesByPrayerId: ReadonlyMap<string, string>,
+): string {
+  const passageRange = textRef.kind === 'library' ? parsePassageId(textRef.id) : null;
+  if (passageRange) return formatReference(passageRange);
+
+  const prayerTitle = textRef.kind === 'custom' ? titlesByPrayerId.get(textRef.id) : undefined;
+  return prayerTitle ?? formatFirstLine(textSnapshot ?? '');
+}
+
 /** Takes the date at the timestamp's own offset, whatever the zone of the restoring phone. */
 function deriveLocalDate({ localDate, scheduledFor, openedAt }: ValidatedSession): string {
-  return localDate ?? (scheduledFor ?? openedAt).slice(0, 'YYYY-MM-DD'.length);
+  return localDate ?? getTimestampDate(scheduledFor ?? openedAt);
 }
 
 /** Adds a derived key to `usedKeys`. A second session of the same occurrence gets none. */
@@ -35,27 +50,27 @@ function deriveOccurrenceKey(session: ValidatedSession, usedKeys: Set<string>): 
   return key;
 }
 
-function deriveSessions(sessions: ValidatedSession[]): Session[] {
+function deriveSessions(
+  sessions: ValidatedSession[],
+  titlesByPrayerId: ReadonlyMap<string, string>,
+): Session[] {
   const usedKeys = new Set(sessions.flatMap(({ occurrenceKey }) => occurrenceKey ?? []));
 
-  return sessions.map((session) => {
-    const isMissed = session.state === 'missed';
-    const textSnapshot = session.textSnapshot ?? '';
-    return {
-      ...session,
-      occurrenceKey: deriveOccurrenceKey(session, usedKeys),
-      localDate: deriveLocalDate(session),
-      titleSnapshot: isMissed ? '' : session.titleSnapshot || deriveTitle(textSnapshot),
-      textSnapshot: isMissed ? '' : textSnapshot,
-    };
-  });
+  return sessions.map((session) => ({
+    ...session,
+    occurrenceKey: deriveOccurrenceKey(session, usedKeys),
+    localDate: deriveLocalDate(session),
+    titleSnapshot: session.titleSnapshot || deriveTitle(session, titlesByPrayerId),
+    textSnapshot: session.textSnapshot ?? '',
+    ...(session.state === 'missed' && EMPTY_SNAPSHOT),
+  }));
 }
 
 /** Fills in the absent fields, and treats a reference to an absent prayer as its deletion would. */
 export function deriveUserData(file: ValidatedFile): UserData {
-  const prayerIds = new Set(file.customPrayers.map(({ id }) => id));
+  const titlesByPrayerId = new Map(file.customPrayers.map(({ id, title }) => [id, title]));
   const isAbsentPrayer = (textRef: ScheduleTextRef): boolean =>
-    textRef.kind === 'custom' && !prayerIds.has(textRef.id);
+    textRef.kind === 'custom' && !titlesByPrayerId.has(textRef.id);
 
   return {
     customPrayers: file.customPrayers.map((prayer) => ({
@@ -68,7 +83,7 @@ export function deriveUserData(file: ValidatedFile): UserData {
       textRef: isAbsentPrayer(schedule.textRef) ? FAVOURITES_ROTATION_REF : schedule.textRef,
       activeSince: file.exportedAt,
     })),
-    sessions: deriveSessions(file.sessions),
+    sessions: deriveSessions(file.sessions, titlesByPrayerId),
     settings: file.settings,
   };
 }

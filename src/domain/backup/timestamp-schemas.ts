@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
 
+import { getTimestampDate } from '../timestamps';
+
 const STORED_TIMESTAMP_PATTERN =
   /^(\d{4}-\d\d-\d\d)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
 
@@ -24,8 +26,6 @@ function normalizeTimestamp(text: string): string {
   return DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc', setZone: true }).toISO() ?? text;
 }
 
-export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate));
-
 /** Keeps the offset of the input. */
 export const localTimestampSchema = v.pipe(
   v.string(),
@@ -39,3 +39,8 @@ export const utcTimestampSchema = v.pipe(
   // The conversion can leave the four-digit years.
   v.check(isStoredTimestamp),
 );
+
+export const localDateSchema = v.union([
+  v.pipe(v.string(), v.check(isLocalDate)),
+  v.pipe(localTimestampSchema, v.transform(getTimestampDate)),
+]);

@@ -7,10 +7,14 @@ import { LIST_NAMES, type ListName } from './user-data';
 
 const MAX_RECEIVED_VALUE_LENGTH = 40;
 
+/** One list name is not enough: the files of other apps also have `sessions` or `favourites`. */
+function hasBackupLists(json: unknown): json is object {
+  if (typeof json !== 'object' || json === null) return false;
+  return LIST_NAMES.filter((name) => name in json).length > 1;
+}
+
 function checkFormat(json: unknown): void {
-  if (typeof json !== 'object' || json === null || !LIST_NAMES.some((name) => name in json)) {
-    throw new BackupFileError({ kind: 'foreign' });
-  }
+  if (!hasBackupLists(json)) throw new BackupFileError({ kind: 'foreign' });
   if ('version' in json && typeof json.version === 'number' && json.version > BACKUP_FILE_VERSION) {
     throw new BackupFileError({ kind: 'newerVersion', version: json.version });
   }

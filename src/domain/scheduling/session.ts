@@ -51,6 +51,13 @@ export type SessionText = Pick<
   'textRef' | 'titleSnapshot' | 'textSnapshot' | 'localeSnapshot'
 >;
 
+/** A missed session stores no text. */
+export const EMPTY_SNAPSHOT: Omit<SessionText, 'textRef'> = {
+  titleSnapshot: '',
+  textSnapshot: '',
+  localeSnapshot: null,
+};
+
 export function createSessionText(text: PrayerText): SessionText {
   return {
     textRef: text.textRef,
@@ -99,9 +106,8 @@ export function createMissedSession(
   occurrence: Occurrence,
   currentTime: DateTime,
 ): Session {
-  const { textRef } = occurrence.schedule;
-  const emptyText = { textRef, titleSnapshot: '', textSnapshot: '', localeSnapshot: null };
-  const session = createUnscheduledSession(id, emptyText, currentTime);
+  const text = { ...EMPTY_SNAPSHOT, textRef: occurrence.schedule.textRef };
+  const session = createUnscheduledSession(id, text, currentTime);
   return { ...assignOccurrence(session, occurrence), state: 'missed' };
 }
 
