@@ -11,8 +11,8 @@ export function completeWelcome({ userDatabase, localization }: Dependencies): P
   const locale = findNearestLocale(localization.getRegionalPreferences().locale);
 
   return userDatabase.runTransaction(async (transaction) => {
-    if (!(await hasStoredSetting(transaction, 'locale')))
-      await writeSettings(transaction, { locale });
+    const hasLocale = await hasStoredSetting(transaction, 'locale');
+    if (!hasLocale) await writeSettings(transaction, { locale });
     await writeDeviceSettings(transaction, { hasCompletedWelcome: true });
   });
 }

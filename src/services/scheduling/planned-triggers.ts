@@ -18,7 +18,7 @@ export async function listPlannedTriggers(
   const passagesByScheduleId = new Map<string, PrayerText | null>();
   for (const { id, textRef } of state.enabledSchedules) {
     if (textRef.kind !== 'library') continue;
-    // A library that cannot be read must cost the notification its wording, not its delivery.
+    // If the library cannot be read, the trigger is still created, with the generic title.
     passagesByScheduleId.set(id, await findPrayerText(dependencies, textRef).catch(() => null));
   }
 

@@ -81,7 +81,7 @@ export async function advanceRotation(databases: TextDatabases, session: Session
     const schedule = await findSchedule(userDatabase, session.scheduleId);
     if (schedule === null) return;
     const collectionIndex = findNextIndex(session, await selectScheduleText(databases, schedule));
-    if (collectionIndex !== null)
-      await updateSchedule(userDatabase, { ...schedule, collectionIndex });
+    if (collectionIndex === null) return;
+    await updateSchedule(userDatabase, { ...schedule, collectionIndex });
   }
 }

@@ -38,8 +38,9 @@ export async function findTextTitle(
   dependencies: SchedulingDependencies,
   textRef: ScheduleTextRef,
 ): Promise<string | null> {
-  if (textRef.kind !== 'rotate')
+  if (textRef.kind !== 'rotate') {
     return (await findPrayerText(dependencies, textRef))?.title ?? null;
+  }
   if (textRef.collectionTag === undefined) return null;
   return findCollection(textRef.collectionTag)?.title ?? null;
 }
