@@ -47,7 +47,9 @@ class Fault {
       databaseStorage: {
         openUserDatabase: async () => this.wrapObject(await databaseStorage.openUserDatabase()),
         openLibraryDatabase: async () => ({ ...dependencies.libraryDatabase, async close() {} }),
-        archiveUserDatabase: databaseStorage.archiveUserDatabase,
+        openReplacementDatabase: async () =>
+          this.wrapObject(await databaseStorage.openReplacementDatabase()),
+        replaceUserDatabase: databaseStorage.replaceUserDatabase,
         deleteUserDatabases: databaseStorage.deleteUserDatabases,
       },
     });

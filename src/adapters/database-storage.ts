@@ -6,8 +6,10 @@ export interface DatabaseStorage {
   openUserDatabase(): Promise<SqlDatabase>;
   /** Opens the bundled Scripture database read-only. */
   openLibraryDatabase(): Promise<SqlDatabase>;
-  /** Renames the closed user database and its journal, so that the next open creates a new one. */
-  archiveUserDatabase(): Promise<void>;
-  /** Deletes the closed user database, its journal and every archive. */
+  /** Opens a new, empty database beside the user's, and discards any earlier replacement. */
+  openReplacementDatabase(): Promise<SqlDatabase>;
+  /** Archives the user database, and renames the replacement to it. Both must be closed. */
+  replaceUserDatabase(): Promise<void>;
+  /** Deletes the closed user database, its journal, any replacement and every archive. */
   deleteUserDatabases(): Promise<void>;
 }

@@ -2,9 +2,8 @@ import type { DatabaseStorage } from '../adapters/database-storage';
 import type { SqlDatabase } from '../adapters/sql-database';
 import { applyMigrations } from './migrations/apply-migrations';
 
-/** Opens and migrates the user's database. A failure closes the file and leaves it in place. */
-export async function openUserDatabase(databaseStorage: DatabaseStorage): Promise<SqlDatabase> {
-  const database = await databaseStorage.openUserDatabase();
+/** Migrates an open database. A failure closes it and leaves its file unchanged. */
+async function prepareDatabase(database: SqlDatabase): Promise<SqlDatabase> {
   try {
     // Overwrites deleted rows, so that a deleted prayer does not remain in a free page.
     await database.execute('PRAGMA secure_delete = ON');
@@ -14,4 +13,12 @@ export async function openUserDatabase(databaseStorage: DatabaseStorage): Promis
     await database.close();
     throw error;
   }
+}
+
+export async function openUserDatabase(storage: DatabaseStorage): Promise<SqlDatabase> {
+  return prepareDatabase(await storage.openUserDatabase());
+}
+
+export async function openReplacementDatabase(storage: DatabaseStorage): Promise<SqlDatabase> {
+  return prepareDatabase(await storage.openReplacementDatabase());
 }

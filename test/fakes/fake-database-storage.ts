@@ -1,5 +1,5 @@
 import BetterSqlite3 from 'better-sqlite3';
-import { existsSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 
 import { createFallbackContent, type LibraryContent } from '../../scripts/library/library-content';
 import { populateLibrary } from '../../scripts/library/populate-library';
@@ -16,9 +16,15 @@ interface FakeDatabaseStorageOptions {
   libraryContent?: LibraryContent;
 }
 
+function connectToMemoryDatabase(database: BetterSqlite3.Database): SqlDatabase {
+  // Closing an in-memory database would discard its content.
+  return { ...createNodeDatabase(database), close: async () => undefined };
+}
+
 /** Real SQLite through better-sqlite3. User data outlives a connection, as it does in a file. */
 export class FakeDatabaseStorage implements DatabaseStorage {
   private memoryDatabase: BetterSqlite3.Database | null = null;
+  private replacement: BetterSqlite3.Database | null = null;
   private archivePaths: string[] = [];
 
   constructor(private readonly options: FakeDatabaseStorageOptions = {}) {}
@@ -30,8 +36,7 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     this.memoryDatabase ??= new BetterSqlite3(':memory:');
     // A new connection never sees the uncommitted writes of a terminated process.
     if (this.memoryDatabase.inTransaction) this.memoryDatabase.exec('ROLLBACK');
-    // Closing an in-memory database would discard its content.
-    return { ...createNodeDatabase(this.memoryDatabase), close: async () => undefined };
+    return connectToMemoryDatabase(this.memoryDatabase);
   }
 
   async openLibraryDatabase(): Promise<SqlDatabase> {
@@ -44,7 +49,29 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     return database;
   }
 
-  async archiveUserDatabase(): Promise<void> {
+  async openReplacementDatabase(): Promise<SqlDatabase> {
+    this.replacement = new BetterSqlite3(':memory:');
+    return connectToMemoryDatabase(this.replacement);
+  }
+
+  async replaceUserDatabase(): Promise<void> {
+    const { userDatabasePath } = this.options;
+    if (this.replacement === null) throw new Error('openReplacementDatabase was not called');
+
+    this.archiveUserDatabase();
+    if (userDatabasePath) writeFileSync(userDatabasePath, this.replacement.serialize());
+    else this.memoryDatabase = this.replacement;
+    this.replacement = null;
+  }
+
+  async deleteUserDatabases(): Promise<void> {
+    this.archiveUserDatabase();
+    for (const archivePath of this.archivePaths) rmSync(archivePath);
+    this.archivePaths = [];
+    this.replacement = null;
+  }
+
+  private archiveUserDatabase(): void {
     const { userDatabasePath } = this.options;
     this.memoryDatabase = null;
     if (!userDatabasePath || !existsSync(userDatabasePath)) return;
@@ -52,11 +79,5 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     const archivePath = `${userDatabasePath}.archive-${this.archivePaths.length}`;
     renameSync(userDatabasePath, archivePath);
     this.archivePaths.push(archivePath);
-  }
-
-  async deleteUserDatabases(): Promise<void> {
-    await this.archiveUserDatabase();
-    for (const archivePath of this.archivePaths) rmSync(archivePath);
-    this.archivePaths = [];
   }
 }

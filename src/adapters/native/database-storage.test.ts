@@ -19,6 +19,11 @@ jest.mock('../../../modules/backup-access', () => ({
   getBackupAccessModule: () => ({ excludeFromCloudBackup: mockExcludeFromCloudBackup }),
 }));
 
+// Android and iOS rename a directory to an absent destination. Expo's mock throws instead.
+jest.spyOn(Directory.prototype, 'moveSync').mockImplementation(function (destination) {
+  this.rename(destination.name);
+});
+
 afterEach(async () => {
   await databaseStorage.deleteUserDatabases();
   jest.clearAllMocks();
@@ -67,19 +72,31 @@ test.each([
   expect(mockExcludeFromCloudBackup.mock.calls).toEqual(expectedCalls);
 });
 
-test('archives the database together with its journal', async () => {
+test('archives the replaced database together with its journal', async () => {
   await createUserDatabaseFiles();
+  await databaseStorage.openReplacementDatabase();
 
-  await databaseStorage.archiveUserDatabase();
+  await databaseStorage.replaceUserDatabase();
 
   const archivedFiles = new Directory(Paths.document, 'user-data/archive-id').list();
   expect(archivedFiles.map(({ name }) => name)).toEqual(['user.db', 'user.db-journal']);
 });
 
-test('deletes the database and every archive', async () => {
+test('makes the replacement the current database', async () => {
   await createUserDatabaseFiles();
-  await databaseStorage.archiveUserDatabase();
+  await databaseStorage.openReplacementDatabase();
+  new File(Paths.document, 'user-data/replacement/user.db').write('restored');
+
+  await databaseStorage.replaceUserDatabase();
+
+  expect(await new File(Paths.document, 'user-data/current/user.db').text()).toBe('restored');
+});
+
+test('deletes the database, a replacement and every archive', async () => {
   await createUserDatabaseFiles();
+  await databaseStorage.openReplacementDatabase();
+  await databaseStorage.replaceUserDatabase();
+  await databaseStorage.openReplacementDatabase();
 
   await databaseStorage.deleteUserDatabases();
 

@@ -8,14 +8,18 @@ import { getBackupAccessModule } from '../../../modules/backup-access';
 import type { DatabaseStorage } from '../database-storage';
 import type { SqlDatabase, SqlValue } from '../sql-database';
 
-/** Holds the current database and the archives. */
+/** Holds the current database, any replacement and the archives. */
 function getUserDataDirectory(): Directory {
   return new Directory(Paths.document, 'user-data');
 }
 
-/** The database has its own directory, so that one rename archives it together with its journal. */
+/** The database has its own directory, so that one move archives it together with its journal. */
 function getCurrentDirectory(): Directory {
   return new Directory(getUserDataDirectory(), 'current');
+}
+
+function getReplacementDirectory(): Directory {
+  return new Directory(getUserDataDirectory(), 'replacement');
 }
 
 function openDatabaseFile(fileUri: string, options: { readOnly: boolean }): SqlDatabase {
@@ -34,15 +38,16 @@ function openDatabaseFile(fileUri: string, options: { readOnly: boolean }): SqlD
   };
 }
 
+async function openWritableDatabase(directory: Directory): Promise<SqlDatabase> {
+  directory.create({ intermediates: true, idempotent: true });
+  if (Platform.OS === 'ios') {
+    await getBackupAccessModule().excludeFromCloudBackup(getUserDataDirectory().uri);
+  }
+  return openDatabaseFile(new File(directory, 'user.db').uri, { readOnly: false });
+}
+
 export const databaseStorage: DatabaseStorage = {
-  async openUserDatabase() {
-    const directory = getCurrentDirectory();
-    directory.create({ intermediates: true, idempotent: true });
-    if (Platform.OS === 'ios') {
-      await getBackupAccessModule().excludeFromCloudBackup(getUserDataDirectory().uri);
-    }
-    return openDatabaseFile(new File(directory, 'user.db').uri, { readOnly: false });
-  },
+  openUserDatabase: () => openWritableDatabase(getCurrentDirectory()),
 
   async openLibraryDatabase() {
     // A release build makes no request here. iOS returns the file in the app bundle. Android copies
@@ -52,9 +57,18 @@ export const databaseStorage: DatabaseStorage = {
     return openDatabaseFile(asset.localUri, { readOnly: true });
   },
 
-  async archiveUserDatabase() {
+  async openReplacementDatabase() {
+    const directory = getReplacementDirectory();
+    if (directory.exists) directory.delete();
+    return openWritableDatabase(directory);
+  },
+
+  async replaceUserDatabase() {
     const directory = getCurrentDirectory();
-    if (directory.exists) directory.rename(`archive-${randomUUID()}`);
+    const archiveDirectory = new Directory(getUserDataDirectory(), `archive-${randomUUID()}`);
+    // On Android 7, `rename` silently leaves a directory's files in place.
+    if (directory.exists) directory.moveSync(archiveDirectory);
+    getReplacementDirectory().moveSync(getCurrentDirectory());
   },
 
   async deleteUserDatabases() {
