@@ -1,10 +1,11 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
 
 import { useReducedMotion } from '../../ui/motion';
 import { useColors } from '../../ui/theme';
 import { RecoveryScreen } from '../settings/recovery-screen';
 import { useSettingsQuery } from '../shared/use-settings';
+import { AppRootFocusProvider } from './app-root-focus-provider';
 import { DuePromptWatcher } from './due-prompt-watcher';
 import { LifecycleTasks } from './lifecycle-tasks';
 import { ScreenFocusProvider } from './screen-focus-provider';
@@ -32,28 +33,32 @@ export function RootLayout(): ReactElement {
   const { data: settings, refetch } = useSettingsQuery();
 
   return (
-    <>
+    <AppRootFocusProvider>
       {settings ? (
         <RootStack hasCompletedWelcome={settings.hasCompletedWelcome} />
       ) : (
         <RecoveryScreen onRetry={refetch} />
       )}
       <SplashScreenDismisser />
-    </>
+    </AppRootFocusProvider>
   );
 }
 
 function RootStack({ hasCompletedWelcome }: { hasCompletedWelcome: boolean }): ReactElement {
-  const colors = useColors();
+  const { background } = useColors();
   const isMotionReduced = useReducedMotion();
+  // The theme colours each screen, and the container that a native transition uncovers.
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
 
   return (
-    <>
+    <ThemeProvider value={theme}>
       <Stack
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',
-          contentStyle: { backgroundColor: colors.background },
         }}
         screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       >
@@ -73,6 +78,6 @@ function RootStack({ hasCompletedWelcome }: { hasCompletedWelcome: boolean }): R
       </Stack>
       <LifecycleTasks />
       {hasCompletedWelcome && <DuePromptWatcher />}
-    </>
+    </ThemeProvider>
   );
 }

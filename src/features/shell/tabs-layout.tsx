@@ -22,11 +22,9 @@ const TABS = [
 ];
 
 export function TabsLayout(): ReactElement {
-  const colors = useColors();
-
   return (
     <Tabs
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
