@@ -8,7 +8,7 @@ function introspectConfig(variant) {
   const config = JSON.parse(output);
   const { android, ios } = config._internal.modResults;
   const { manifest } = android.manifest;
-  return { config, ios, manifest, application: manifest.application[0] };
+  return { config, android, ios, manifest, application: manifest.application[0] };
 }
 
 function listPermissions({ manifest }, { isRemoved }) {
@@ -36,8 +36,9 @@ describe('Android', () => {
     ]);
   });
 
-  test('removes the network, overlay and storage permissions that libraries add', () => {
+  test('removes the unused permissions that libraries add', () => {
     expect(listPermissions(release, { isRemoved: true })).toEqual([
+      'ACCESS_NOTIFICATION_POLICY',
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
@@ -55,6 +56,20 @@ describe('Android', () => {
     expect(release.application.$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+  });
+
+  test('does not mirror the layout on a right-to-left phone', () => {
+    expect(release.application.$['android:supportsRtl']).toBe('false');
+  });
+
+  test.each([
+    ['colors', '#9A4A2C'],
+    ['colorsNight', '#F0BE82'],
+  ])('defines the accent of native controls in %s as %s', (resourceName, expectedColor) => {
+    expect(release.android[resourceName].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: expectedColor,
     });
   });
 

@@ -4,13 +4,24 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withAccentColor } from './plugins/with-accent-color';
 import { withDataExtractionRules } from './plugins/with-data-extraction-rules';
+import { withLeftToRightLayout } from './plugins/with-left-to-right-layout';
 import { withNotificationAssets } from './plugins/with-notification-assets';
 import { withPromptActivity } from './plugins/with-prompt-activity';
 
 const DAWN_SKY_COLOR = '#232A55';
 
+const LOCAL_PLUGINS = [
+  withAccentColor,
+  withDataExtractionRules,
+  withLeftToRightLayout,
+  withNotificationAssets,
+  withPromptActivity,
+];
+
 const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -98,4 +109,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withPromptActivity(withNotificationAssets(withDataExtractionRules(config)));
+export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);

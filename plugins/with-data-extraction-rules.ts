@@ -1,12 +1,11 @@
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
 import { withAndroidFile } from './with-android-file';
+import { withApplicationAttributes } from './with-application-attributes';
 
 const withRulesReference: ConfigPlugin = (config) =>
-  withAndroidManifest(config, (modConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
-    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
-    return modConfig;
+  withApplicationAttributes(config, {
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
   });
 
 /** Excludes the app from Android's cloud backup, and allows a direct transfer to a new phone. */
