@@ -1,4 +1,4 @@
 export interface WakeLock {
-  /** Keeps the screen on. Returns the function that releases this lock. */
+  /** Keeps the screen on. Returns the release function, which must run before the next call. */
   acquireLock(): () => void;
 }
