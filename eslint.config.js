@@ -22,8 +22,13 @@ const IMPORT_ZONES = [
   })),
   {
     target: ['./src/*', './src/!(adapters)/**', './src/adapters/*', './dev/**'],
-    from: './src/adapters/native',
+    from: ['./src/adapters/native', './modules'],
     message: 'Only the phone entry imports a native adapter.',
+  },
+  {
+    target: './src',
+    from: ['./src/app-root.tsx', './src/prompt-root.tsx'],
+    message: 'Only an entry point imports a root.',
   },
   {
     target: ['./src', './index.ts'],
@@ -38,6 +43,7 @@ const DOM_MESSAGE = 'The DOM does not exist on a phone.';
 
 const RESTRICTED_GLOBALS = [
   { name: 'crypto', message: HERMES_MESSAGE },
+  { name: 'global', message: 'Use globalThis, whose properties are checked.' },
   ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
     name,
     message: NETWORK_MESSAGE,
@@ -48,6 +54,16 @@ const RESTRICTED_GLOBALS = [
   })),
 ];
 
+/** The methods of expo-file-system that make a request. */
+const FILE_TRANSFER_METHODS = [
+  'downloadFileAsync',
+  'createDownloadTask',
+  'createDownloadResumable',
+  'upload',
+  'uploadAsync',
+  'createUploadTask',
+];
+
 const RESTRICTED_PROPERTIES = [
   { property: 'toSorted', message: HERMES_MESSAGE },
   { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
@@ -55,10 +71,11 @@ const RESTRICTED_PROPERTIES = [
   ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map(
     (property) => ({ object: 'Intl', property, message: HERMES_MESSAGE }),
   ),
-  ...['downloadFileAsync', 'createDownloadTask', 'createUploadTask'].map((property) => ({
+  ...['monthLong', 'monthShort', 'weekdayLong', 'weekdayShort', 'toHuman'].map((property) => ({
     property,
-    message: NETWORK_MESSAGE,
+    message: "Luxon needs more of Intl for this than Hermes has. Use toFormat with locale 'en'.",
   })),
+  ...FILE_TRANSFER_METHODS.map((property) => ({ property, message: NETWORK_MESSAGE })),
   ...RESTRICTED_GLOBALS.map(({ name, message }) => ({
     object: 'globalThis',
     property: name,
@@ -69,6 +86,11 @@ const RESTRICTED_PROPERTIES = [
 const RESTRICTED_IMPORT_PATHS = [
   { name: 'uuid', message: 'uuid needs the crypto global, which Hermes lacks. Use createId.' },
   { name: 'expo/fetch', message: NETWORK_MESSAGE },
+  {
+    name: 'expo-file-system/legacy',
+    allowImportNames: ['StorageAccessFramework'],
+    message: NETWORK_MESSAGE,
+  },
   ...['lucide-react-native', '@expo-google-fonts/figtree', '@expo-google-fonts/newsreader'].map(
     (name) => ({
       name,
@@ -77,6 +99,12 @@ const RESTRICTED_IMPORT_PATHS = [
     }),
   ),
 ];
+
+function createImportRule(pattern) {
+  return {
+    'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORT_PATHS, patterns: [pattern] }],
+  };
+}
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'dev/public', 'test-results']),
@@ -102,16 +130,18 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
       'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
-      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORT_PATHS, patterns: ['node:*'] }],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORT_PATHS }],
+      'import/no-nodejs-modules': 'error',
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         {
-          selector: 'NewExpression[callee.name="RegExp"][arguments.1.value=/v/]',
+          selector: '[callee.name="RegExp"][arguments.1.value=/v/]',
           message: HERMES_MESSAGE,
         },
         {
-          selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
+          selector:
+            '[left.object.name="Platform"][right.value="web"], [callee.object.name="Platform"] [key.name="web"]',
           message: 'The dev entry supplies what a browser lacks.',
         },
       ],
@@ -120,19 +150,18 @@ module.exports = defineConfig([
   {
     files: ['src/{domain,database,services}/**/*.ts'],
     ignores: TEST_FILES,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: RESTRICTED_IMPORT_PATHS,
-          patterns: [
-            {
-              regex: '^(node:|@?react|@?expo|@tanstack)',
-              message: 'This layer imports no React, React Native, Expo or Node module.',
-            },
-          ],
-        },
-      ],
-    },
+    rules: createImportRule({
+      regex: '^@?(react|expo|tanstack|op-engineering)',
+      message: 'This layer imports no React, React Native or Expo module.',
+    }),
+  },
+  {
+    files: ['src/{features,ui}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: createImportRule({
+      regex:
+        '^(expo-(?!constants|font|router|status-bar)|react-native-notify-kit|@op-engineering|@react-native-community)',
+      message: 'A screen uses a device capability through its adapter.',
+    }),
   },
 ]);

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 
 import { androidBackupStorage } from './android-backup-storage';
 
