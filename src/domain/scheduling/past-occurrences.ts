@@ -52,7 +52,7 @@ function findCurrentOccurrence(state: SchedulingState): Occurrence | null {
 
 export function isOccurrenceSnoozed(
   { snooze, currentTime }: SchedulingState,
-  occurrenceKey: string | null,
+  occurrenceKey: string,
 ): boolean {
   if (snooze === null || snooze.occurrenceKey !== occurrenceKey) return false;
   return currentTime.toMillis() < Date.parse(snooze.snoozedUntil);

@@ -8,8 +8,9 @@ import {
 } from '../../../test/storage-helpers';
 import { createTestDependencies } from '../../../test/test-dependencies';
 import { parseBackupFile } from '../../domain/backup/backup-file';
+import { handleAppLaunch } from '../scheduling/lifecycle';
 import { getSettings } from '../settings';
-import { chooseBackupDirectory } from './automatic-backup';
+import { chooseBackupDirectory, writeBackupNow } from './automatic-backup';
 import { deleteAllData } from './delete-all-data';
 import { exportData } from './export';
 import { recoverFromBackupFile, restoreBackupFile } from './restore';
@@ -67,6 +68,27 @@ test('leaves no pending or displayed notification', async () => {
 
   expect(await notificationScheduler.listTriggers()).toEqual([]);
   expect(await notificationScheduler.listDisplayedIds()).toEqual([]);
+});
+
+test('leaves no trigger from a reconciliation in progress', async () => {
+  const { notificationScheduler } = dependencies;
+  let deletion;
+  jest.spyOn(notificationScheduler, 'createTrigger').mockImplementationOnce(async () => {
+    deletion = deleteAllData(dependencies);
+  });
+
+  await handleAppLaunch(dependencies);
+  await deletion;
+
+  expect(notificationScheduler.pendingTriggers).toEqual([]);
+});
+
+test('leaves no setting from a backup in progress', async () => {
+  await chooseBackupDirectory(dependencies);
+
+  await Promise.all([writeBackupNow(dependencies), deleteAllData(dependencies)]);
+
+  expect(await getSettings(dependencies)).toMatchObject({ backupDirectory: null });
 });
 
 test('keeps the backup files', async () => {

@@ -11,7 +11,7 @@ import { createDependencies } from '../dependencies';
 import { createStarterSchedules } from '../scheduling/schedules';
 import { chooseBackupDirectory, writeBackupIfDue } from './automatic-backup';
 import { createSnapshot } from './export';
-import { restoreBackupFile } from './restore';
+import { recoverFromBackupFile, restoreBackupFile } from './restore';
 
 /** Attempts the backup that replaces the only good file, then restarts the app. */
 async function attemptSecondBackup(fault) {
@@ -55,7 +55,10 @@ describe.each(FAULT_KINDS)('with an injected %s at each step', (faultKind) => {
     });
   });
 
-  test('a restore either resolves with the whole file or rejects with no change', async () => {
+  test.each([
+    ['restore', restoreBackupFile],
+    ['recovery', recoverFromBackupFile],
+  ])('a %s resolves with the whole file or rejects with no change', async (_name, restoreFile) => {
     const file = parseBackupFile(MINIMAL_EXPORT);
 
     const stepCount = await runWithFaultAtEachStep(faultKind, async (fault) => {
@@ -65,7 +68,7 @@ describe.each(FAULT_KINDS)('with an injected %s at each step', (faultKind) => {
       const previousData = await getUserData(dependencies);
 
       const [{ status }] = await Promise.allSettled([
-        restoreBackupFile(fault.wrapDependencies(dependencies), file),
+        restoreFile(fault.wrapDependencies(dependencies), file),
       ]);
 
       expect(await getUserData(createDependencies(dependencies))).toEqual(

@@ -14,9 +14,12 @@ import { readDeviceSettings } from '../../database/settings-repository';
 import { parseBackupFile } from '../../domain/backup/backup-file';
 import { openDueSession } from '../scheduling/due-session';
 import { recordMissedSessions } from '../scheduling/missed-sessions';
+import { openPrayNowSession } from '../scheduling/pray-now';
 import { createStarterSchedules } from '../scheduling/schedules';
+import { completeSession } from '../scheduling/sessions';
 import { searchLibrary } from '../search/search-library';
 import { getSettings, updateDeviceSettings } from '../settings';
+import { completeWelcome } from '../welcome';
 import { chooseBackupDirectory } from './automatic-backup';
 import { recoverFromBackupFile } from './restore';
 
@@ -104,6 +107,21 @@ test('does not resume a session that was left open weeks before the restore', as
   expect(await openDueSession(dependencies)).toBeNull();
 });
 
+test('a session that was open before the restore cannot be completed into the new data', async () => {
+  const session = await openPrayNowSession(dependencies);
+  await restoreFileText(dependencies, MINIMAL_EXPORT);
+
+  expect(await completeSession(dependencies, session.id, 'affirm')).toBe(false);
+});
+
+test("finishing Welcome keeps the file's language", async () => {
+  await restoreFileText(dependencies, MINIMAL_EXPORT);
+
+  await completeWelcome(dependencies);
+
+  expect(await getSettings(dependencies)).toMatchObject({ locale: 'en-GB' });
+});
+
 describe('with a damaged database', () => {
   const DAMAGED_CONTENT = 'not a database'.repeat(100);
 
@@ -113,6 +131,21 @@ describe('with a damaged database', () => {
     await recoverFromBackupFile(dependencies, parseBackupFile(MINIMAL_EXPORT));
 
     expect(await listPrayerTitles()).toEqual(['Before a journey', 'Prière du soir']);
+  });
+
+  test('recovery does not return to Welcome', async () => {
+    await recoverFromBackupFile(dependencies, parseBackupFile(MINIMAL_EXPORT));
+
+    expect(await getSettings(dependencies)).toMatchObject({ hasCompletedWelcome: true });
+  });
+
+  test('a failed recovery leaves the damaged file in place', async () => {
+    const file = parseBackupFile(MINIMAL_EXPORT);
+    file.sessions.push(file.sessions[0]);
+
+    await expect(recoverFromBackupFile(dependencies, file)).rejects.toThrow('UNIQUE');
+
+    expect(readFileSync(getTemporaryPath('user.db'), 'utf8')).toBe(DAMAGED_CONTENT);
   });
 
   test('recovery archives the damaged file unchanged', async () => {
