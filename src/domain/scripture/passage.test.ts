@@ -82,6 +82,15 @@ test('a preview is one line without Selah', () => {
   expect(createPassagePreview(passage).preview).toBe('He baked; they ate.');
 });
 
+test('a preview of a long passage ends at a word and closes its quotation', () => {
+  const range = { bookCode: 'JHN', chapter: 1, verseStart: 1, verseEnd: 1 };
+  const text = `She said, “${'Bring flour and water. '.repeat(10)}Hurry.”`;
+
+  const { preview } = createPassagePreview(createPassage(range, [createVerse({ text })]));
+
+  expect(preview).toBe(`She said, “${'Bring flour and water. '.repeat(5)}Bring flour…”`);
+});
+
 test('removeLineBreaks adds no space after an em dash', () => {
   expect(removeLineBreaks('He baked—\nthey ate.')).toBe('He baked—they ate.');
 });

@@ -1,3 +1,4 @@
+import { createExcerpt } from '../search/excerpt';
 import { joinLines, type TextLine } from '../text/prayer-text';
 import { formatPassageId, type PassageRange } from './passage-id';
 import { balanceQuotationMarks } from './quotation-marks';
@@ -16,7 +17,7 @@ export interface PassagePreview {
   id: string;
   bookCode: string;
   reference: string;
-  /** The passage's text on one line. */
+  /** The passage's opening words on one line, with an ellipsis when it has more. */
   preview: string;
 }
 
@@ -35,7 +36,8 @@ export function createPassage(range: PassageRange, verses: readonly Verse[]): Pa
 }
 
 export function createPassagePreview({ id, bookCode, reference, lines }: Passage): PassagePreview {
-  const preview = removeLineBreaks(joinLines(lines.filter((line) => line.style !== 'selah')));
+  const text = removeLineBreaks(joinLines(lines.filter((line) => line.style !== 'selah')));
+  const preview = createExcerpt(text, () => [], balanceQuotationMarks).text;
   return { id, bookCode, reference, preview };
 }
 

@@ -1,7 +1,7 @@
 import type { PassagePreview } from '../scripture/passage';
 import { parsePassageId } from '../scripture/passage-id';
 import { formatReference } from '../scripture/reference';
-import { formatTextPreview, splitLines } from './prayer-text';
+import { createExcerpt } from '../search/excerpt';
 import type { TextRef } from './text-ref';
 
 /** A passage or a custom prayer as one row of a list. */
@@ -21,10 +21,12 @@ export function createPrayerPreview(prayer: {
   title: string;
   bodyPrefix: string;
 }): TextPreview {
+  const opening = prayer.bodyPrefix.replace(/\s+/g, ' ');
+  const keepQuotationMarks = (text: string): string => text;
   return {
     textRef: { kind: 'custom', id: prayer.id },
     title: prayer.title,
-    preview: formatTextPreview(splitLines(prayer.bodyPrefix)),
+    preview: createExcerpt(opening, () => [], keepQuotationMarks).text,
   };
 }
 

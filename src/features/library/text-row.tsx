@@ -10,12 +10,13 @@ import { Touchable } from '../../ui/touchable';
 import { MarkedText } from './marked-text';
 import { useTextOption } from './text-picker-context';
 
-const PREVIEW_LINE_COUNT = 3;
+const CHOSEN_BADGE = { label: 'Chosen', color: 'onPrimary', background: 'primary' } as const;
+const NEXT_BADGE = { label: 'Next', color: 'accent', background: 'accentMuted' } as const;
 
 export interface TextRowContent extends TextPreview {
   /** True for the favourite that the rotation selects next. */
   isNext?: boolean;
-  /** The words that a search matched. A marked preview is not clipped, which could hide them. */
+  /** The words that a search matched. */
   marks?: { title: TextRange[]; preview: TextRange[] };
 }
 
@@ -23,12 +24,12 @@ export const TextRow = memo(function TextRow({ row }: { row: TextRowContent }): 
   const colors = useColors();
   const { isSelected, onPress } = useTextOption(row.textRef);
   const preview = row.preview ?? 'Not available on this phone.';
-  const badge = [isSelected && 'Chosen', row.isNext && 'Next'].find(Boolean);
+  const badge = isSelected ? CHOSEN_BADGE : row.isNext ? NEXT_BADGE : null;
 
   return (
     <Touchable
       role="button"
-      aria-label={[row.title, badge, preview].filter(Boolean).join(', ')}
+      aria-label={[row.title, badge?.label, preview].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -37,18 +38,14 @@ export const TextRow = memo(function TextRow({ row }: { row: TextRowContent }): 
           <MarkedText text={row.title} ranges={row.marks?.title} />
         </Text>
         {badge && (
-          <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-            <Text variant="label" color="onPrimary">
-              {badge}
+          <View style={[styles.badge, { backgroundColor: colors[badge.background] }]}>
+            <Text variant="label" color={badge.color}>
+              {badge.label}
             </Text>
           </View>
         )}
       </View>
-      <Text
-        variant="excerpt"
-        color={row.preview === null ? 'textMuted' : 'text'}
-        numberOfLines={row.marks ? undefined : PREVIEW_LINE_COUNT}
-      >
+      <Text variant="excerpt" color={row.preview === null ? 'textMuted' : 'text'}>
         <MarkedText text={preview} ranges={row.marks?.preview} />
       </Text>
     </Touchable>
