@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BOOKS, getBook, type Book } from '../../domain/scripture/books';
-import { Card } from '../../ui/card';
-import { ButtonRow } from '../../ui/row';
-import { Screen, ScrollContent } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 import { closeScreen } from '../shared/navigation';
 import { openBook } from './bible-navigation';
 import { describeChapterCount } from './book-descriptions';
@@ -37,40 +39,76 @@ function listBookRange(firstCode: string, lastCode: string): Book[] {
 }
 
 export function BooksScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
   const [testament, setTestament] = useState<Book['testament']>('old');
 
   return (
-    <Screen>
-      <ScreenHeader title="The whole Bible" onBack={closeScreen} />
-      <View style={styles.tabs}>
-        <SegmentedControl
-          label="Testament"
-          optionRole="tab"
-          options={TESTAMENTS}
-          value={testament}
-          onChange={setTestament}
-        />
-      </View>
-      <ScrollContent key={testament}>
+    <Screen hasBottomInset={false}>
+      <ScreenHeader onBack={closeScreen} />
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+      >
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            The whole Bible
+          </Text>
+          <SegmentedControl
+            label="Testament"
+            optionRole="tab"
+            options={TESTAMENTS}
+            value={testament}
+            onChange={setTestament}
+          />
+        </View>
         {BOOK_GROUPS[testament].map(({ label, books }) => (
           <Section key={label} label={label}>
-            <Card>
+            <View style={styles.grid}>
               {books.map((book) => (
-                <ButtonRow
-                  key={book.code}
-                  title={book.name}
-                  value={describeChapterCount(book.chapterCount)}
-                  onPress={() => openBook(book)}
-                />
+                <BookCell key={book.code} book={book} />
               ))}
-            </Card>
+            </View>
           </Section>
         ))}
-      </ScrollContent>
+      </ScrollView>
     </Screen>
   );
 }
 
+function BookCell({ book }: { book: Book }): ReactElement {
+  const { surface, border } = useColors();
+  const description = describeChapterCount(book.chapterCount);
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        role="button"
+        aria-label={`${book.name}, ${description}`}
+        onPress={() => openBook(book)}
+        style={[styles.button, { backgroundColor: surface, borderColor: border }]}
+      >
+        <Text variant="section" style={styles.name}>
+          {book.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  tabs: { ...COLUMN_STYLE, paddingBottom: SPACING.md },
+  heading: { gap: SPACING.md },
+  content: { ...COLUMN_STYLE, gap: SPACING.xl },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  // Two cells share a row, unless a long name or large text needs all of it.
+  cell: { minWidth: '50%', flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  button: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  name: { fontSize: 19 },
 });

@@ -14,11 +14,14 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { TEXT_STYLES } from '../../ui/typography';
+import { CELL_MAX_FONT_SCALE, TEXT_STYLES } from '../../ui/typography';
 
 /** React Native cannot raise nested text, so a verse number uses the font's superscript digits. */
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SELECTION_RADIUS = 12;
+const VERSE_PADDING = 6;
+/** Tighter than prose, so that the rows of one wrapped line are closer than two lines. */
+const POETRY_LINE_HEIGHT = 25;
 
 interface SelectableBlockProps<Block> {
   block: Block;
@@ -95,17 +98,26 @@ export const VerseLines = memo(function VerseLines({
         block.hasGapAbove && (startsSelection ? styles.outerGap : styles.innerGap),
       ]}
     >
-      {block.lines.map(({ style, text }, index) => (
-        <Text
-          key={index}
-          variant={style === 'selah' ? 'readingItalic' : 'reading'}
-          color={style === 'selah' ? 'textMuted' : 'text'}
-          style={lineStyles[style]}
-        >
-          {block.startsVerse && index === 0 && <VerseNumber verse={block.verse} />}
-          {text}
-        </Text>
-      ))}
+      <Text
+        variant="captionStrong"
+        color="accent"
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+        style={styles.marginNumber}
+      >
+        {block.startsVerse && block.verse}
+      </Text>
+      <View style={styles.lines}>
+        {block.lines.map(({ style, text }, index) => (
+          <Text
+            key={index}
+            variant={style === 'selah' ? 'readingItalic' : 'reading'}
+            color={style === 'selah' ? 'textMuted' : 'text'}
+            style={lineStyles[style]}
+          >
+            {text}
+          </Text>
+        ))}
+      </View>
     </Touchable>
   );
 });
@@ -127,8 +139,8 @@ function formatVerseLabel({ verse, lines }: VersePart): string {
 
 const lineStyles = StyleSheet.create({
   prose: {},
-  poetry1: {},
-  poetry2: { paddingLeft: SPACING.xxl },
+  poetry1: { lineHeight: POETRY_LINE_HEIGHT },
+  poetry2: { lineHeight: POETRY_LINE_HEIGHT, paddingLeft: SPACING.lg },
   selah: { textAlign: 'right' },
 });
 
@@ -139,12 +151,15 @@ const styles = StyleSheet.create({
   verseNumber: { fontFamily: TEXT_STYLES.bodyStrong.fontFamily },
   verse: {
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    gap: 2,
-    marginHorizontal: -10,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
+    flexDirection: 'row',
+    gap: 6,
+    marginHorizontal: -SPACING.lg,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingVertical: VERSE_PADDING,
   },
+  marginNumber: { minWidth: 22, fontSize: 12, lineHeight: 16, textAlign: 'right' },
+  lines: { flex: 1, gap: 6 },
   selectionStart: { borderTopLeftRadius: SELECTION_RADIUS, borderTopRightRadius: SELECTION_RADIUS },
   selectionEnd: {
     borderBottomLeftRadius: SELECTION_RADIUS,
@@ -152,5 +167,5 @@ const styles = StyleSheet.create({
   },
   // The same gap as a margin and as padding: only a gap inside the selection is coloured.
   outerGap: { marginTop: SPACING.lg },
-  innerGap: { paddingTop: SPACING.lg + SPACING.xs },
+  innerGap: { paddingTop: SPACING.lg + VERSE_PADDING },
 });

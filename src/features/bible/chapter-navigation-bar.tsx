@@ -22,6 +22,15 @@ export function ChapterNavigationBar({ chapter }: { chapter: Chapter }): ReactEl
 
   return (
     <View style={[styles.bar, { borderColor: colors.border, paddingBottom: insets.bottom }]}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        isCentered
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+        style={styles.hint}
+      >
+        Tap a verse, or a first and last verse
+      </Text>
       <View style={styles.links}>
         {previousChapter && <ChapterLink chapterRef={previousChapter} isNext={false} />}
         {nextChapter && <ChapterLink chapterRef={nextChapter} isNext />}
@@ -60,6 +69,7 @@ function ChapterLink({ chapterRef, isNext }: ChapterLinkProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
+  hint: { ...COLUMN_STYLE, paddingTop: SPACING.md, marginBottom: -SPACING.xs },
   links: { ...COLUMN_STYLE, flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   link: {
     flex: 1,

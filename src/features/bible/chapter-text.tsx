@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { findVerseBlockIndex, type ChapterBlock } from '../../domain/scripture/chapter-layout';
 import type { VerseSelection } from '../../domain/scripture/verse-selection';
-import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
-import { Text } from '../../ui/text';
 import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
+import { useDrawDistance } from '../../ui/use-draw-distance';
 import { Paragraph, SectionHeading, VerseLines } from './chapter-blocks';
 
 const TEXT_COLUMN_STYLE = { ...COLUMN_STYLE, paddingHorizontal: 24 };
@@ -24,28 +23,24 @@ export function ChapterText({
   initialVerse,
   ...selectionProps
 }: ChapterTextProps): ReactElement {
+  const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<ChapterBlock>>(null);
 
   // With `initialScrollIndex`, FlashList 2.0.2 can leave the blocks after that index blank.
   function scrollToInitialVerse(): void {
     const index = findVerseBlockIndex(blocks, initialVerse);
-    if (initialVerse > 1 && index !== -1)
-      void listRef.current?.scrollToIndex({ index, animated: false });
+    if (initialVerse === 1 || index === -1) return;
+    void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   return (
     <FlashList
       ref={listRef}
       data={blocks}
-      drawDistance={LIST_DRAW_DISTANCE}
+      {...drawDistanceProps}
       getItemType={(block) => block.type}
       onLoad={scrollToInitialVerse}
       contentContainerStyle={{ paddingBottom: RADIUS.sheet + SPACING.xl }}
-      ListHeaderComponent={
-        <Text variant="caption" color="textMuted" isCentered style={TEXT_COLUMN_STYLE}>
-          Tap a verse, or a first and last verse.
-        </Text>
-      }
       renderItem={({ item: block }) => (
         <View style={TEXT_COLUMN_STYLE}>
           {block.type === 'heading' && <SectionHeading block={block} />}

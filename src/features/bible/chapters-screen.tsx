@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findBook } from '../../domain/scripture/books';
 import type { ChapterRef } from '../../domain/scripture/chapter';
 import { formatChapterReference } from '../../domain/scripture/reference';
-import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
@@ -14,6 +14,7 @@ import { useColors } from '../../ui/theme';
 import { COLUMN_STYLE, RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
+import { useDrawDistance } from '../../ui/use-draw-distance';
 import { closeScreen } from '../shared/navigation';
 import { openChapter } from './bible-navigation';
 
@@ -22,19 +23,24 @@ const CELL_MARGIN = SPACING.xs;
 
 export function ChaptersScreen(): ReactElement {
   const { bookCode } = useLocalSearchParams<{ bookCode: string }>();
+  const insets = useSafeAreaInsets();
+  const drawDistanceProps = useDrawDistance();
   const book = findBook(bookCode);
   if (book === null) return <Redirect href="/library" />;
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader onBack={closeScreen} />
       <View style={styles.column}>
         <FlashList
           data={Array.from({ length: book.chapterCount }, (_, index) => index + 1)}
-          drawDistance={LIST_DRAW_DISTANCE}
+          {...drawDistanceProps}
           numColumns={COLUMN_COUNT}
           renderItem={({ item }) => <ChapterCell bookCode={bookCode} chapter={item} />}
-          contentContainerStyle={styles.grid}
+          contentContainerStyle={{
+            paddingHorizontal: SCREEN_MARGIN - CELL_MARGIN,
+            paddingBottom: insets.bottom + SPACING.xl,
+          }}
           ListHeaderComponent={
             <View style={styles.heading}>
               <Text role="heading" variant="title">
@@ -61,7 +67,7 @@ function ChapterCell(chapterRef: ChapterRef): ReactElement {
       onPress={() => openChapter(chapterRef)}
       style={[styles.cell, { backgroundColor: surface, borderColor: border }]}
     >
-      <Text variant="bodyStrong" maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}>
+      <Text variant="reading" maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}>
         {chapterRef.chapter}
       </Text>
     </Touchable>
@@ -70,7 +76,6 @@ function ChapterCell(chapterRef: ChapterRef): ReactElement {
 
 const styles = StyleSheet.create({
   column: { ...COLUMN_STYLE, flex: 1, paddingHorizontal: 0 },
-  grid: { paddingHorizontal: SCREEN_MARGIN - CELL_MARGIN, paddingBottom: SPACING.xl },
   heading: { paddingHorizontal: CELL_MARGIN, paddingBottom: SPACING.lg },
   cell: {
     minHeight: 56,

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     // The chapter scrolls on behind the rounded corners.
     marginTop: -RADIUS.sheet,
     paddingTop: SPACING.xl,

@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
-import { LIST_DRAW_DISTANCE } from '../../ui/list-draw-distance';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
+import { useDrawDistance } from '../../ui/use-draw-distance';
 import { TextRow, type TextRowContent } from './text-row';
 
 export interface TextSection {
@@ -40,6 +40,7 @@ export function TextList({
   onEndReached,
 }: TextListProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const drawDistanceProps = useDrawDistance();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => sections.flatMap(listSectionItems), [sections]);
 
@@ -52,7 +53,7 @@ export function TextList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      drawDistance={LIST_DRAW_DISTANCE}
+      {...drawDistanceProps}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
       onEndReached={onEndReached}
