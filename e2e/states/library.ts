@@ -1,6 +1,10 @@
 import type { AppDriver } from '../support/app-driver';
 import type { ScreenState } from '../support/screen-state';
 
+const UNAVAILABLE_FAVOURITES = ['PSA-46-10', 'MAT-17-21'].map((id) => ({
+  textRef: { kind: 'library', id },
+}));
+
 const LIBRARY_DATA = {
   customPrayers: [
     {
@@ -12,7 +16,7 @@ const LIBRARY_DATA = {
     { textRef: { kind: 'library', id: 'PSA-46-10' } },
     { textRef: { kind: 'custom', id: 'prayer-1' } },
     { textRef: { kind: 'library', id: 'PHP-4-13' } },
-    { textRef: { kind: 'library', id: 'MAT-17-21' } },
+    { textRef: { kind: 'library', id: 'PSA-4-8' } },
   ],
   settings: { rotateIndex: 1 },
 };
@@ -22,6 +26,7 @@ async function openPath(app: AppDriver, path: string, expectedText: string | Reg
   await app.waitForText(expectedText);
 }
 
+/** `expectedText` must not be on Home, which stays mounted behind the Library. */
 async function searchLibrary(app: AppDriver, queryText: string, expectedText: string) {
   await openPath(app, '/library', 'Midday');
   await app.getControl('Search', 'textbox').fill(queryText);
@@ -78,6 +83,14 @@ const BROWSING_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'library-favourites-unavailable',
+    open: async (app) => {
+      await app.start({ favourites: UNAVAILABLE_FAVOURITES, path: '/library' });
+      await app.press('Favourites', 'tab');
+      await app.waitForText('Matthew 17:21');
+    },
+  },
+  {
     name: 'library-favourites-empty',
     open: async (app) => {
       await app.start({ path: '/library' });
@@ -93,14 +106,19 @@ const BROWSING_STATES: ScreenState[] = [
 
 const SEARCH_STATES: ScreenState[] = [
   { name: 'search-examples', open: (app) => searchLibrary(app, '', 'Words you half remember') },
-  { name: 'search-words', open: (app) => searchLibrary(app, 'be still', 'Before a hard meeting') },
+  { name: 'search-words', open: (app) => searchLibrary(app, 'be still', 'Peace collection') },
   { name: 'search-reference', open: (app) => searchLibrary(app, 'jn 3 16', 'For God so loved') },
   { name: 'search-collection', open: (app) => searchLibrary(app, 'anxiety', 'Anxiety collection') },
-  { name: 'search-no-results', open: (app) => searchLibrary(app, 'zzzzqq', 'Nothing found') },
+  { name: 'search-no-results', open: (app) => searchLibrary(app, 'xylophone', 'Nothing found') },
   {
     name: 'search-book',
     needsWholeBible: true,
-    open: (app) => searchLibrary(app, 'job', '42 chapters'),
+    open: (app) => searchLibrary(app, 'ruth', '4 chapters'),
+  },
+  {
+    name: 'search-ambiguous-book',
+    needsWholeBible: true,
+    open: (app) => searchLibrary(app, 'Jud 6', 'Judges 6'),
   },
   {
     name: 'search-omitted-verse',
@@ -111,6 +129,14 @@ const SEARCH_STATES: ScreenState[] = [
 
 const BIBLE_STATES: ScreenState[] = [
   { name: 'bible-books', open: (app) => openPath(app, '/bible', 'Genesis') },
+  {
+    name: 'bible-books-longest',
+    open: async (app) => {
+      await app.start({ path: '/bible' });
+      await app.press('New Testament', 'tab');
+      await app.getControl(/^2 Thessalonians/).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'bible-chapters', open: (app) => openPath(app, '/bible/PSA', 'Choose a psalm') },
   { name: 'bible-poetry', open: (app) => openPath(app, '/bible/PSA/3', 'Selah') },
   {
@@ -144,6 +170,11 @@ const BIBLE_STATES: ScreenState[] = [
 const TEXT_DETAIL_STATES: ScreenState[] = [
   { name: 'text-verse', open: (app) => openPath(app, '/text/library/PSA-46-10', 'Learn by heart') },
   {
+    name: 'text-poetry',
+    needsWholeBible: true,
+    open: (app) => openPath(app, '/text/library/LAM-3-22-23', 'Learn by heart'),
+  },
+  {
     name: 'text-longest-passage',
     needsWholeBible: true,
     open: (app) => openPath(app, '/text/library/PSA-119-1-176', 'Learn by heart'),
@@ -172,7 +203,10 @@ const TEXT_DETAIL_STATES: ScreenState[] = [
   },
   {
     name: 'text-unavailable',
-    open: (app) => openPath(app, '/text/library/MAT-17-21', 'Remove from favourites'),
+    open: async (app) => {
+      await app.start({ favourites: UNAVAILABLE_FAVOURITES, path: '/text/library/MAT-17-21' });
+      await app.waitForText('Remove from favourites');
+    },
   },
   {
     name: 'text-share-failure',
@@ -202,11 +236,20 @@ const PICKER_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'picker-prayers-empty',
+    open: async (app) => {
+      await app.start({ path: '/schedule/new' });
+      await app.press(/^What to pray, /);
+      await app.press('My prayers', 'tab');
+      await app.waitForText('Add your own prayer or passage');
+    },
+  },
+  {
     name: 'picker-search',
     open: async (app) => {
       await openPicker(app, '/schedule/new');
       await app.getControl('Search', 'textbox').fill('John');
-      await app.waitForText('Add a chapter and verse');
+      await app.waitForText('Now type a chapter and verse');
     },
   },
 ];

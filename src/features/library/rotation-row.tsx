@@ -6,7 +6,7 @@ import type { RotationRef } from '../../domain/text/text-ref';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Touchable } from '../../ui/touchable';
-import { useTextOption } from './text-picker-context';
+import { useIsInPicker, useTextOption } from './text-picker-context';
 
 interface RotationRowProps {
   rotationRef: RotationRef;
@@ -18,6 +18,11 @@ interface RotationRowProps {
 /** The row of a collection, or of the favourites as a whole. */
 export function RotationRow({ rotationRef, ...rowProps }: RotationRowProps): ReactElement {
   const { isSelected, onPress } = useTextOption(rotationRef);
+  const trailingIcon = useIsInPicker() ? (
+    isSelected && <Icon icon={Check} color="accent" />
+  ) : (
+    <Icon icon={ChevronRight} color="textMuted" size={18} />
+  );
 
   return (
     <Touchable
@@ -26,16 +31,7 @@ export function RotationRow({ rotationRef, ...rowProps }: RotationRowProps): Rea
       accessibilityHint={rowProps.subtitle}
       onPress={onPress}
     >
-      <Row
-        {...rowProps}
-        trailing={
-          isSelected ? (
-            <Icon icon={Check} color="accent" />
-          ) : (
-            <Icon icon={ChevronRight} color="textMuted" size={18} />
-          )
-        }
-      />
+      <Row {...rowProps} trailing={trailingIcon} />
     </Touchable>
   );
 }

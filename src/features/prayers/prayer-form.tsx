@@ -48,7 +48,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
       Keyboard.dismiss();
       saveMutation.mutate(input);
     },
-    // The keyboard would cover the message below the body.
+    // The keyboard could cover the body's message or its counter.
     (errors) => (errors.title ? setFocus('title') : Keyboard.dismiss()),
   );
 

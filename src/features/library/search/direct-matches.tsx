@@ -60,7 +60,7 @@ function BookRow({ book }: { book: Book }): ReactElement {
   const hasWholeBible = useLibraryQuery(['hasWholeBible'], isWholeBibleIncluded).data;
 
   if (isInPicker || hasWholeBible === false) {
-    return <Row icon={BookOpen} title={book.name} subtitle="Add a chapter and verse" />;
+    return <Row icon={BookOpen} title={book.name} subtitle="Now type a chapter and verse" />;
   }
 
   return (

@@ -40,7 +40,7 @@ export function SearchBar({ queryText, onChange }: SearchBarProps): ReactElement
         <TextInput
           ref={inputRef}
           aria-label="Search"
-          placeholder="A word, or “John 3:16”"
+          placeholder={isSearching ? 'Search' : 'A word, or “John 3:16”'}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           autoCapitalize="none"

@@ -83,9 +83,9 @@ const LoadedResults = memo(function LoadedResults({
     return (
       <ScrollContent>
         <EmptyState
-          skyPhases={['night']}
+          skyPhases={['day']}
           title="Nothing found"
-          message="Try other words, or a reference such as John 3:16."
+          message="Try other words, or a book and verse."
         />
       </ScrollContent>
     );

@@ -51,7 +51,7 @@ function WholeBibleLink({ isIncluded }: { isIncluded: boolean }): ReactElement {
       <Banner
         icon={BookOpen}
         title="The whole Bible is not included"
-        message="This copy of the app has the verses below. You can add any other passage under My prayers."
+        message="This copy has the verses below. Add any other passage under My prayers."
       />
     );
   }

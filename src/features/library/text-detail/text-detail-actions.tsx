@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { hasRecitableWords } from '../../../domain/recitation/recitation';
 import type { PrayerText } from '../../../domain/text/prayer-text';
@@ -12,7 +12,7 @@ import { openTextSession } from '../../../services/scheduling/pray-now';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
-import { COLUMN_STYLE, RADIUS, SPACING } from '../../../ui/tokens';
+import { COLUMN_STYLE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../../ui/typography';
 import type { Playback } from '../../prompt/use-playback';
@@ -25,7 +25,7 @@ interface TextDetailActionsProps {
   playback: Playback;
 }
 
-/** Two rows that stay below the text, so that a long passage never scrolls them out of reach. */
+/** The actions stay below the text, so that a long passage never scrolls them out of reach. */
 export function TextDetailActions({ text, playback }: TextDetailActionsProps): ReactElement {
   const { textRef, lines } = text;
   const hasWords = useMemo(() => lines.some((line) => hasRecitableWords(line.text)), [lines]);
@@ -36,23 +36,22 @@ export function TextDetailActions({ text, playback }: TextDetailActionsProps): R
 
   return (
     <View style={styles.container}>
-      <View style={styles.tiles}>
-        {hasWords && (
-          <>
-            <ActionTile {...listenAction} />
-            <ActionTile
-              icon={Sprout}
-              label="Learn by heart"
-              onPress={() => openMemorization(textRef)}
-            />
-          </>
-        )}
-        <ActionTile
-          icon={Clock}
-          label="Use for a schedule"
-          onPress={() => openNewSchedule(textRef)}
-        />
-      </View>
+      {hasWords && (
+        <View style={styles.row}>
+          <ActionButton {...listenAction} style={styles.listenButton} />
+          <ActionButton
+            icon={Sprout}
+            label="Learn by heart"
+            onPress={() => openMemorization(textRef)}
+            style={styles.learnButton}
+          />
+        </View>
+      )}
+      <ActionButton
+        icon={Clock}
+        label="Use for a schedule"
+        onPress={() => openNewSchedule(textRef)}
+      />
       <PrayButton
         label="Pray now"
         openSession={(dependencies) => openTextSession(dependencies, textRef)}
@@ -61,13 +60,15 @@ export function TextDetailActions({ text, playback }: TextDetailActionsProps): R
   );
 }
 
-interface ActionTileProps {
+interface ActionButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
+  style?: ViewStyle;
 }
 
-function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
+/** Unlike `Button`, it limits its font scale, so that large labels leave room for the text. */
+function ActionButton({ icon, label, onPress, style }: ActionButtonProps): ReactElement {
   const colors = useColors();
 
   return (
@@ -75,15 +76,10 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.button, { backgroundColor: colors.surfaceMuted }, style]}
     >
       <Icon icon={icon} />
-      <Text
-        variant="captionStrong"
-        isCentered
-        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-        style={styles.tileLabel}
-      >
+      <Text variant="bodyStrong" maxFontSizeMultiplier={CELL_MAX_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -97,17 +93,18 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
-  tile: {
-    minWidth: 76,
-    flexGrow: 1,
-    flexShrink: 1,
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sheet,
   },
-  // The minimum width keeps the tiles still when "Listen" becomes "Stop".
-  tileLabel: { minWidth: 56, fontSize: 13, lineHeight: 17 },
+  // Its width does not depend on its label, so nothing moves when "Listen" becomes "Stop".
+  listenButton: { flex: 1 },
+  learnButton: { minWidth: '49%', maxWidth: '60%', paddingHorizontal: SPACING.lg },
+  label: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
 });

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { joinLines } from '../../../domain/text/prayer-text';
 import type { TextRef } from '../../../domain/text/text-ref';
@@ -19,6 +20,8 @@ import { TextDetailHeading } from './text-detail-heading';
 import { UnavailableText } from './unavailable-text';
 import { useTextDetail, type TextDetail } from './use-text-detail';
 
+/** On a shorter screen, the arched window and the larger type would push the text out of view. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
 const MAX_SHORT_TEXT_LENGTH = 280;
 const SHORT_TEXT_SIZE = { fontSize: 24, lineHeight: 33 };
 const LONG_TEXT_SIZE = { fontSize: 20, lineHeight: 29 };
@@ -54,13 +57,14 @@ function AvailableText({ detail }: { detail: TextDetail }): ReactElement {
   const body = joinLines(lines);
   const playback = usePlayback({ text: body, locale });
   const scale = PRAYER_TEXT_SCALES[useSettings().prayerTextSize];
+  const isTallScreen = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
   const { fontSize, lineHeight } =
-    body.length <= MAX_SHORT_TEXT_LENGTH ? SHORT_TEXT_SIZE : LONG_TEXT_SIZE;
+    isTallScreen && body.length <= MAX_SHORT_TEXT_LENGTH ? SHORT_TEXT_SIZE : LONG_TEXT_SIZE;
 
   return (
     <>
       <HighlightedText
-        header={<TextDetailHeading {...detail} />}
+        header={<TextDetailHeading {...detail} hasWindow={isTallScreen} />}
         lines={lines}
         highlight={playback.highlight}
         textSize={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}

@@ -11,7 +11,7 @@ import { useServiceMutation } from '../../shared/queries';
 import { SaveFailureSheet } from '../../shared/save-failure-sheet';
 
 const MESSAGES = {
-  library: 'This passage is not in this copy of the app.',
+  library: 'This passage is not on this phone.',
   custom: 'This prayer is no longer on this phone.',
 };
 
