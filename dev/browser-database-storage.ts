@@ -7,6 +7,7 @@ import { createTaskQueue } from '../src/domain/task-queue';
 const SQLITE_URL = '/vendor/sqlite/index.mjs';
 const CACHE_NAME = 'databases';
 const USER_DATABASE_KEY = '/user.db';
+const REPLACEMENT_KEY = '/replacement.db';
 const SAVE_TIMEOUT_MS = 1000;
 
 const enqueueSave = createTaskQueue();
@@ -65,6 +66,13 @@ async function createDriver(
   };
 }
 
+async function renameFile(key: string, newKey: string): Promise<void> {
+  const cache = await caches.open(CACHE_NAME);
+  const storedFile = await cache.match(key);
+  if (storedFile) await cache.put(newKey, storedFile);
+  await cache.delete(key);
+}
+
 /** Real SQLite, with the user's file in the browser's Cache Storage so that it survives a reload. */
 export const browserDatabaseStorage: DatabaseStorage = {
   openLibraryDatabase: async () => createDriver(await fetch('/vendor/library.db')),
@@ -75,11 +83,14 @@ export const browserDatabaseStorage: DatabaseStorage = {
     return createDriver(storedFile, (file) => cache.put(USER_DATABASE_KEY, file));
   },
 
-  async archiveUserDatabase() {
+  async openReplacementDatabase() {
     const cache = await caches.open(CACHE_NAME);
-    const storedFile = await cache.match(USER_DATABASE_KEY);
-    if (storedFile) await cache.put(`/archive-${Date.now()}.db`, storedFile);
-    await cache.delete(USER_DATABASE_KEY);
+    return createDriver(undefined, (file) => cache.put(REPLACEMENT_KEY, file));
+  },
+
+  async replaceUserDatabase() {
+    await renameFile(USER_DATABASE_KEY, `/archive-${Date.now()}.db`);
+    await renameFile(REPLACEMENT_KEY, USER_DATABASE_KEY);
   },
 
   async deleteUserDatabases() {
