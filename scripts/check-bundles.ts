@@ -3,6 +3,8 @@ import path from 'node:path';
 
 const EXPORT_DIRECTORY = 'dist';
 const MAX_BYTECODE_BYTES = 4_500_000;
+/** The size of `FONT_ASSETS` in src/ui/typography.ts. */
+const EXPECTED_FONT_COUNT = 5;
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|test|e2e|benchmarks|scripts)\/|\.test\.tsx?$/;
 
 interface ExportMetadata {
@@ -23,6 +25,11 @@ function checkBundle(platform: string, bundlePath: string): void {
   const developmentModules = sources.filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source));
   if (developmentModules.length > 0) {
     throw new Error(`the ${platform} bundle contains ${developmentModules.join(', ')}`);
+  }
+
+  const fonts = sources.filter((source) => /\.[ot]tf$/.test(source));
+  if (fonts.length !== EXPECTED_FONT_COUNT) {
+    throw new Error(`expected ${EXPECTED_FONT_COUNT} ${platform} fonts, found ${fonts.join(', ')}`);
   }
 
   const byteCount = statSync(path.join(EXPORT_DIRECTORY, bundlePath)).size;
