@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/app-driver';
 import type { ScreenState } from '../support/screen-state';
 
-const PATH = '/learn/library/JHN-3-16';
+const PATH = '/learn/library/PSA-91-1';
 
 async function openSecondLine(app: AppDriver, time: string, hintLabel: string) {
   await app.start({ time: `2027-01-08T${time}`, path: PATH });
@@ -24,6 +24,13 @@ export const MEMORIZATION_STATES: ScreenState[] = [
       await app.waitForText('Next line');
     },
   },
+  {
+    name: 'learn-longest-line',
+    open: async (app) => {
+      await app.start({ path: '/learn/library/JHN-3-16' });
+      await app.waitForText('Next line');
+    },
+  },
   { name: 'learn-some-words', open: (app) => openSecondLine(app, '12:00', 'Some words') },
   { name: 'learn-first-letters', open: (app) => openSecondLine(app, '18:00', 'First letters') },
   {
@@ -31,8 +38,8 @@ export const MEMORIZATION_STATES: ScreenState[] = [
     open: async (app) => {
       await openSecondLine(app, '22:00', 'None');
       await app.changeDevice(({ speechSynthesizer }) => (speechSynthesizer.wordDurationMs = 1));
-      await app.press('Begin');
-      await app.say('that everyone who believes in him');
+      await app.press('Begin here');
+      await app.say('will abide in the');
     },
   },
   {

@@ -4,11 +4,19 @@ import type { AppDriver } from '../support/app-driver';
 import type { ScreenState } from '../support/screen-state';
 
 const JOHN_3_16 = 'JHN-3-16';
+const SUNRISE_DURATION_MS = 2400;
 
 const LONGEST_PRAYER = {
   title: 'For everyone who is waiting tonight for news that they are too frightened to ask',
-  body: 'Lord, stay close to all who wait and watch. Give rest to the weary, and peace to every house. '
-    .repeat(43)
+  body: [
+    'Lord, stay close to all who wait and watch tonight. Give rest to the weary, and peace to every',
+    'house. Sit with those in hospital corridors, and with those who listen for a key in the door.',
+    'Steady the hands of nurses and the voices of all who must carry hard news. Where we imagine',
+    'the worst, remind us that You are already there. Teach us to be gentle with one another while',
+    'the hours pass, and bring us together into the light of morning. ',
+  ]
+    .join(' ')
+    .repeat(10)
     .slice(0, 4000),
 };
 
@@ -42,7 +50,7 @@ export async function openPrompt(app: AppDriver, options: PromptOptions = {}) {
   await app.waitForText(/^(Read and affirm|Unlock to pray)$/);
 }
 
-async function recite(app: AppDriver, transcript: string, options?: PromptOptions) {
+async function reciteTranscript(app: AppDriver, transcript: string, options?: PromptOptions) {
   await openPrompt(app, options);
   await app.press('Speak it aloud');
   await app.say(transcript);
@@ -75,7 +83,7 @@ async function openAmen(app: AppDriver, hour: number) {
   await app.press('Amen');
   await app.waitForText('Go in peace.');
   await expect(app.page.getByText('Not now')).toBeHidden();
-  await app.page.waitForTimeout(1200);
+  await app.page.waitForTimeout(SUNRISE_DURATION_MS);
 }
 
 async function openWithoutText(app: AppDriver, behaviour: 'reject' | 'hang') {
@@ -102,26 +110,41 @@ export const PROMPT_STATES: ScreenState[] = [
   createState('longest-prayer', { hour: 18, prayer: LONGEST_PRAYER }),
   createState('largest-text', { passageId: JOHN_3_16, settings: { prayerTextSize: 'largest' } }),
   createState('no-words', { hour: 22, prayer: { title: 'When I have no words', body: '…' } }),
-  { name: 'prompt-hindi', open: (app) => recite(app, 'हे प्रभु आज मेरे', { prayer: HINDI_PRAYER }) },
+  {
+    name: 'prompt-hindi',
+    open: (app) => reciteTranscript(app, 'हे प्रभु आज मेरे', { prayer: HINDI_PRAYER }),
+  },
   {
     name: 'prompt-chinese',
-    open: (app) => recite(app, '主啊求你今天', { prayer: CHINESE_PRAYER }),
+    open: (app) => reciteTranscript(app, '主啊求你今天', { prayer: CHINESE_PRAYER }),
   },
   {
     name: 'prompt-listening',
-    open: (app) => recite(app, 'this is the day that the lord has made we will'),
+    open: (app) => reciteTranscript(app, 'this is the day that the lord has made we will'),
+  },
+  {
+    name: 'prompt-listening-psalm',
+    needsWholeBible: true,
+    open: (app) =>
+      reciteTranscript(app, 'the lord is my shepherd I shall not want he makes me', {
+        hour: 12,
+        passageId: 'PSA-23-1-6',
+      }),
   },
   {
     name: 'prompt-listening-scrolled',
     open: async (app) => {
-      await recite(app, LONGEST_PRAYER.body.slice(0, 419), { hour: 12, prayer: LONGEST_PRAYER });
+      await reciteTranscript(app, LONGEST_PRAYER.body.split(' Where')[0], {
+        hour: 12,
+        prayer: LONGEST_PRAYER,
+      });
       await app.page.waitForTimeout(500);
     },
   },
   {
     name: 'prompt-repeat-invitation',
     open: async (app) => {
-      await recite(app, 'this is the day we will rejoice and be glad in it');
+      await reciteTranscript(app, 'this is the day we will rejoice and be glad in it');
       await app.waitForText('say it once more');
     },
   },
@@ -198,7 +221,7 @@ export const PROMPT_STATES: ScreenState[] = [
       },
     },
     DOWNLOAD_LABELS,
-    'did not finish',
+    'The download stopped',
   ),
   createState(
     'sheet-missing-voice',

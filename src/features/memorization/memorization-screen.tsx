@@ -1,17 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { HintLevel } from '../../domain/memorization/hidden-ranges';
 import { listPracticeLines } from '../../domain/memorization/practice-lines';
 import { findPrayerText } from '../../services/texts';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScrollContent } from '../../ui/screen';
+import { SPACING } from '../../ui/tokens';
+import { RoundControl, RoundControlRow } from '../prompt/round-control';
+import { SkyHeader } from '../prompt/sky-header';
+import { SkyLayout } from '../prompt/sky-layout';
+import { SkyMessage } from '../prompt/sky-message';
 import { SkyQueryFallback } from '../prompt/sky-query-fallback';
 import { closeScreen } from '../shared/navigation';
 import { useUserQuery } from '../shared/queries';
 import { PracticeView } from './practice-view';
 import { WholeTextView } from './whole-text-view';
+
+const SCREEN_TITLE = 'Learn by heart';
 
 /** Learn by heart. It keeps no score and writes no session. */
 export function MemorizationScreen(): ReactElement {
@@ -26,27 +33,29 @@ export function MemorizationScreen(): ReactElement {
 
   if (text === undefined) {
     return (
-      <SkyQueryFallback query={textQuery}>
+      <SkyQueryFallback query={textQuery} title={SCREEN_TITLE}>
         <Button label="Go back" variant="mutedLink" onPress={closeScreen} />
       </SkyQueryFallback>
     );
   }
 
   if (text === null || practiceLines.length === 0) {
+    const footer = (
+      <View style={styles.footer}>
+        <RoundControlRow>
+          <RoundControl icon={ArrowLeft} label="Go back" onPress={closeScreen} />
+        </RoundControlRow>
+      </View>
+    );
     return (
-      <Screen>
-        <ScrollContent>
-          <EmptyState
-            skyPhases={['dusk']}
-            title="Nothing to learn here"
-            message={
-              text ? 'This prayer has no words to say aloud.' : 'This text is not on this phone.'
-            }
-          >
-            <Button label="Go back" variant="secondary" onPress={closeScreen} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
+      <SkyLayout header={<SkyHeader title={SCREEN_TITLE} />} footer={footer}>
+        <SkyMessage
+          title="There is nothing to learn here."
+          message={
+            text ? 'This prayer has no words to say aloud.' : 'This text is not on this phone.'
+          }
+        />
+      </SkyLayout>
     );
   }
 
@@ -62,3 +71,5 @@ export function MemorizationScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingBottom: SPACING.lg } });

@@ -28,7 +28,7 @@ const HINT_OPTIONS: readonly { value: HintLevel; label: string }[] = [
 ];
 
 function getInstruction(hintLevel: HintLevel): string {
-  return hintLevel === 'all' ? 'Hear each line, then say it back.' : 'Tap a hidden word to see it.';
+  return hintLevel === 'all' ? 'Hear a line, then say it back.' : 'Tap a hidden word to see it.';
 }
 
 interface PracticeViewProps {
@@ -72,7 +72,11 @@ export function PracticeView({
         {practice.hasBegun ? (
           <MicrophoneControl recitation={recitation} />
         ) : (
-          <RoundControl icon={Play} label="Begin" onPress={practice.beginPractice} />
+          <RoundControl
+            icon={Play}
+            label={lineIndex === 0 ? 'Begin' : 'Begin here'}
+            onPress={practice.beginPractice}
+          />
         )}
         <RoundControl
           icon={ArrowRight}

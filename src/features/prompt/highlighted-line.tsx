@@ -27,15 +27,22 @@ interface HighlightedLineProps extends TextSize {
 }
 
 function getSpanStyle(kind: 'highlighted' | 'hidden', colors: Colors): TextStyle {
-  // Android ignores textDecorationColor, so it cannot underline invisible text.
-  if (kind === 'hidden' && Platform.OS === 'android') {
+  if (kind === 'highlighted') {
+    return {
+      color: colors.accent,
+      textDecorationLine: 'underline',
+      textDecorationColor: `${colors.accent}${UNDERLINE_ALPHA_HEX}`,
+    };
+  }
+  // Android ignores textDecorationColor, so it cannot draw a line through invisible text.
+  if (Platform.OS === 'android') {
     return { color: INVISIBLE_COLOR, backgroundColor: colors.surfaceMuted };
   }
-  const underlineColor = kind === 'hidden' ? colors.text : colors.accent;
   return {
-    color: kind === 'hidden' ? INVISIBLE_COLOR : colors.accent,
-    textDecorationLine: 'underline',
-    textDecorationColor: `${underlineColor}${UNDERLINE_ALPHA_HEX}`,
+    color: INVISIBLE_COLOR,
+    // An underline breaks at each descender, so one hidden word would look like two.
+    textDecorationLine: 'line-through',
+    textDecorationColor: colors.textMuted,
   };
 }
 

@@ -1,13 +1,11 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Text } from '../../ui/text';
-import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
 import { RoundControl, RoundControlRow } from './round-control';
 import { SkipButton } from './skip-button';
 import { SkyHeader } from './sky-header';
 import { SkyLayout } from './sky-layout';
+import { SkyMessage } from './sky-message';
 
 interface LockedViewProps {
   title: string;
@@ -35,19 +33,10 @@ export function LockedView({
 
   return (
     <SkyLayout header={<SkyHeader title={title} />} footer={saveFailure ?? controls}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Text variant="display">Your prayer is waiting.</Text>
-        <Text variant="readingItalic">It stays private until you unlock your phone.</Text>
-      </ScrollView>
+      <SkyMessage
+        title="Your prayer is waiting."
+        message="It stays private until you unlock your phone."
+      />
     </SkyLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    ...COLUMN_STYLE,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xxl,
-    paddingTop: SPACING.md,
-  },
-});

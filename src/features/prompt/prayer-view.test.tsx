@@ -12,7 +12,7 @@ import * as textModule from '../../ui/text';
 const EIGHT_WORDS = 'teach me kindness today and keep my heart';
 const WEAK_READING = 'teach me my heart near you';
 const INVITATION = 'Take your time; say it once more.';
-const AFFIRM_NOTE = /You can always read and affirm/;
+const AFFIRM_NOTE = /You can still read and affirm/;
 
 async function startReciting(options = {}) {
   const prompt = await renderPrompt(options);
@@ -316,15 +316,16 @@ describe('the system speech service', () => {
     expect(speechRecognizer.startedOptions).toMatchObject([{ mode: 'onDevice' }]);
   });
 
-  test('is still offered after a failed download', async () => {
-    await startReciting({
+  test('is not needed after a failed download is retried', async () => {
+    const { speechRecognizer } = await startReciting({
       fakes: { speechRecognizer: { onDeviceModel: 'downloadable', modelDownloadStatus: 'failed' } },
     });
-
     await press('Download for offline use');
 
-    expect(screen.getByText(/The download did not finish/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Use the speech service' })).toBeOnTheScreen();
+    speechRecognizer.modelDownloadStatus = 'installed';
+    await press('Try again');
+
+    expect(screen.getByText('English (US) is ready')).toBeOnTheScreen();
   });
 });
 

@@ -96,7 +96,7 @@ export function PrayerView({
         <MicrophoneControl recitation={recitation} />
         <RoundControl icon={BookOpenCheck} label="Read and affirm" onPress={openAffirmSheet} />
       </RoundControlRow>
-      <RecitationNote recitation={recitation} alternative="You can always read and affirm." />
+      <RecitationNote recitation={recitation} alternative="You can still read and affirm." />
       <SkipButton onPress={() => endSession('skip')} />
     </>
   );

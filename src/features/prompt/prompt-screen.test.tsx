@@ -23,6 +23,18 @@ async function affirmPrayer() {
   await press('Amen');
 }
 
+async function renderWithoutRouter(dependencies, sessionId) {
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  render(
+    <RootProviders dependencies={{ ...dependencies, queryClient: createQueryClient() }}>
+      <PromptScreen sessionId={sessionId} onClose={onClose} />
+    </RootProviders>,
+  );
+  await advanceTimers();
+  return onClose;
+}
+
 describe('ending', () => {
   test('completes the session by affirmation after a confirmation', async () => {
     const prompt = await renderPrompt();
@@ -100,18 +112,6 @@ describe('ending', () => {
 });
 
 describe('onClose', () => {
-  async function renderWithoutRouter(dependencies, sessionId) {
-    jest.useFakeTimers();
-    const onClose = jest.fn();
-    render(
-      <RootProviders dependencies={{ ...dependencies, queryClient: createQueryClient() }}>
-        <PromptScreen sessionId={sessionId} onClose={onClose} />
-      </RootProviders>,
-    );
-    await advanceTimers();
-    return onClose;
-  }
-
   test('is called once after two taps on Amen and its timeout', async () => {
     const dependencies = await createSeededDependencies();
     const session = await openPrayNowSession(dependencies);
@@ -315,6 +315,19 @@ describe('the text', () => {
     await renderPrompt({ body: 'Keep me.\nHold me.' });
 
     expect(screen.getByRole('article')).toHaveAccessibleName('Keep me. Hold me.');
+  });
+
+  test('is read again on "Try again" after a failed read', async () => {
+    const dependencies = await createSeededDependencies();
+    const session = await openPrayNowSession(dependencies);
+    jest
+      .spyOn(dependencies.libraryDatabase, 'execute')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await renderWithoutRouter(dependencies, session.id);
+
+    await press('Try again');
+
+    expect(screen.getByRole('article')).toHaveAccessibleName(/^This is the day/);
   });
 
   test('follows the text size setting', async () => {

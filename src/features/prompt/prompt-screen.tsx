@@ -52,7 +52,7 @@ export function PromptScreen({ sessionId, onClose }: PromptScreenProps): ReactEl
       onEnd={endSession}
     />
   ) : (
-    <SkyQueryFallback query={textQuery}>
+    <SkyQueryFallback query={textQuery} title={title}>
       {saveFailure ?? <SkipButton onPress={skipSession} />}
     </SkyQueryFallback>
   );

@@ -4,16 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { FadeIn } from '../../ui/fade-in';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { RADIUS, SKY_COLORS, SPACING } from '../../ui/tokens';
+import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
 import { useDependencies } from '../shared/app-dependencies';
 import type { LiveRecitation } from './use-recitation';
 import { useUnlockedMutation } from './use-unlocked-mutation';
 
 function describeListeningProblem({ availability, listening }: LiveRecitation): string | null {
   if (availability === 'permissionDenied') return 'The microphone is off.';
-  if (availability === 'unavailable') return 'This phone cannot follow your voice.';
+  if (availability === 'unavailable') return 'This phone cannot listen.';
   if (listening.state.status === 'noSpeech') return 'Listening has paused.';
-  if (listening.state.status === 'failed') return 'Listening did not work just now.';
+  if (listening.state.status === 'failed') return 'Listening did not work.';
   return null;
 }
 
@@ -41,14 +42,29 @@ export function RecitationNote({
   }, [announcement, screenReader]);
 
   if (message === null) return null;
-  const isPermissionDenied = recitation.availability === 'permissionDenied';
 
+  if (problem === null) {
+    return (
+      <FadeIn key={message} style={styles.invitation}>
+        <Text
+          variant="readingItalic"
+          color="accent"
+          isCentered
+          maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+        >
+          {message}
+        </Text>
+      </FadeIn>
+    );
+  }
+
+  const isPermissionDenied = recitation.availability === 'permissionDenied';
   return (
-    <FadeIn key={message} style={styles.note}>
+    <FadeIn key={message} style={styles.card}>
       <Text
-        variant={problem ? 'caption' : 'readingItalic'}
-        color={problem ? 'textMuted' : 'accent'}
+        variant="caption"
         isCentered={!isPermissionDenied}
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
         style={styles.message}
       >
         {message}
@@ -59,13 +75,17 @@ export function RecitationNote({
 }
 
 const styles = StyleSheet.create({
-  note: {
+  invitation: { marginTop: SPACING.sm },
+  card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.xl,
+    columnGap: SPACING.sm,
     marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: SKY_COLORS.border,
   },
-  message: { flexShrink: 1 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 });

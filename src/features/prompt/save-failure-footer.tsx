@@ -14,7 +14,7 @@ interface SaveFailureFooterProps {
 export function SaveFailureFooter({ onRetry, onLeave }: SaveFailureFooterProps): ReactElement {
   return (
     <View style={styles.card}>
-      <ErrorMessage message="That could not be saved. If your phone is short of space, free a little and try again." />
+      <ErrorMessage message="That could not be saved. Your phone may be short of space." />
       <Button label="Try again" onPress={onRetry} style={styles.retryButton} />
       <Button label="Leave for now" variant="mutedLink" onPress={onLeave} />
     </View>
@@ -27,6 +27,8 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: SPACING.xs,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: SKY_COLORS.border,
     backgroundColor: SKY_COLORS.surface,
   },
   retryButton: { marginTop: SPACING.lg, marginBottom: SPACING.xs },

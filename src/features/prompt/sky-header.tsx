@@ -24,12 +24,12 @@ export function SkyHeader({ title, onBack, children }: SkyHeaderProps): ReactEle
         styles.header,
         {
           paddingStart: onBack ? SPACING.sm : SPACING.xxl,
-          marginBottom: isWindowTall ? SPACING.lg : 0,
+          marginBottom: isWindowTall ? SPACING.lg : SPACING.xs,
         },
       ]}
     >
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-      <SkyTitle role="heading" numberOfLines={isWindowTall ? 4 : 2} style={styles.title}>
+      <SkyTitle role="heading" numberOfLines={isWindowTall ? 5 : 3} style={styles.title}>
         {title}
       </SkyTitle>
       {children}

@@ -3,6 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Text } from '../../ui/text';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
 
+/** Spaced capitals are hard to read beyond about two rows. */
+const MAX_LABEL_LENGTH = 32;
+
 type SkyTitleProps = ComponentProps<typeof Text> & { children: string };
 
 export function SkyTitle({ children: title, ...textProps }: SkyTitleProps): ReactElement {
@@ -11,7 +14,7 @@ export function SkyTitle({ children: title, ...textProps }: SkyTitleProps): Reac
 
   return (
     <Text
-      variant={hasLetterCase ? 'label' : 'captionStrong'}
+      variant={hasLetterCase && title.length <= MAX_LABEL_LENGTH ? 'label' : 'captionStrong'}
       color="textMuted"
       maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
       {...textProps}

@@ -24,3 +24,7 @@ test('gives Devanagari a greater line height', () => {
 test('counts 90 Chinese characters as a long text', () => {
   expect(calculateTextSize('主'.repeat(90), PHONE, 1).fontSize).toBe(25);
 });
+
+test('counts 20 short lines as a long text', () => {
+  expect(calculateTextSize('Holy\n'.repeat(20), PHONE, 1).fontSize).toBe(25);
+});

@@ -18,6 +18,8 @@ const MAX_WINDOW_SCALE = 1.3;
 /** One of these characters takes the width of two or three Latin letters. */
 const WIDE_CHARACTER_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 const WIDE_CHARACTER_EXTRA_LENGTH = 2;
+/** A line break leaves the rest of its row empty. */
+const LINE_BREAK_EXTRA_LENGTH = 12;
 
 /** Most other scripts fill the line or stack marks above and below it. */
 const TALL_LETTER_PATTERN = /[^\P{L}\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]/u;
@@ -34,7 +36,11 @@ export function calculateTextSize(
   userScale: number,
 ): TextSize {
   const wideCharacterCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
-  const length = text.length + wideCharacterCount * WIDE_CHARACTER_EXTRA_LENGTH;
+  const lineBreakCount = text.match(/\n/g)?.length ?? 0;
+  const length =
+    text.length +
+    wideCharacterCount * WIDE_CHARACTER_EXTRA_LENGTH +
+    lineBreakCount * LINE_BREAK_EXTRA_LENGTH;
   const lengthRatio = (length - SHORT_TEXT.length) / (LONG_TEXT.length - SHORT_TEXT.length);
   const windowRatio = Math.min(
     windowSize.width / REFERENCE_WINDOW.width,

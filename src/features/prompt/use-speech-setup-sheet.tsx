@@ -50,9 +50,6 @@ export function useSpeechSetupSheet(
     return (
       <Sheet title={title} message={message} onClose={() => closeSheet()}>
         {consentMutation.isError && <ErrorMessage message="That could not be saved. Try again." />}
-        {downloadMutation.data === 'failed' && (
-          <ErrorMessage message="The download did not finish. Check your connection." />
-        )}
         {buttons}
         <Button
           label={alternative.label}
@@ -79,6 +76,14 @@ export function useSpeechSetupSheet(
     );
   }
 
+  if (downloadMutation.isError || downloadMutation.data === 'failed') {
+    return renderSheet(
+      'The download stopped',
+      'Check your connection and try again.',
+      <Button label="Try again" onPress={downloadMutation.mutate} />,
+    );
+  }
+
   const downloadButton = (
     <Button
       label="Download for offline use"
@@ -96,8 +101,8 @@ export function useSpeechSetupSheet(
   }
 
   return renderSheet(
-    'Use your phone’s speech service?',
-    `To follow ${languageName}, this phone may send your voice to Apple or Google. Verse Prayer never records it. You can turn this off again in Settings.`,
+    'Before you speak',
+    `Your phone’s speech service may send your voice to Apple or Google. Verse Prayer never records it. You can change your mind in Settings.`,
     <>
       <Button label="Use the speech service" onPress={consentMutation.mutate} />
       {state.canDownloadModel && downloadButton}
