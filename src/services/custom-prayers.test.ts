@@ -78,6 +78,15 @@ describe('getPrayerPage', () => {
     expect(await listIdsByPage(dependencies)).toEqual([['newest', 'prayer-1']]);
   });
 
+  test('ends the preview of a long prayer at a word', async () => {
+    const body = 'Keep us in peace.\n'.repeat(20);
+    const dependencies = await restoreSeedData({ customPrayers: [{ body }] });
+
+    const { previews } = await getPrayerPage(dependencies, null);
+
+    expect(previews[0].preview).toBe(`${'Keep us in peace. '.repeat(7)}Keep us in…`);
+  });
+
   test.each([
     [0, [0]],
     [50, [50]],

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { BOOKS, getBook, type Book } from '../../domain/scripture/books';
-import { Screen } from '../../ui/screen';
+import { Screen, ScrollContent } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { COLUMN_STYLE, RADIUS, SPACING } from '../../ui/tokens';
+import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { closeScreen } from '../shared/navigation';
 import { openBook } from './bible-navigation';
@@ -39,15 +38,12 @@ function listBookRange(firstCode: string, lastCode: string): Book[] {
 }
 
 export function BooksScreen(): ReactElement {
-  const insets = useSafeAreaInsets();
   const [testament, setTestament] = useState<Book['testament']>('old');
 
   return (
     <Screen hasBottomInset={false}>
       <ScreenHeader onBack={closeScreen} />
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
-      >
+      <ScrollContent hasBottomInset>
         <View style={styles.heading}>
           <Text role="heading" variant="title">
             The whole Bible
@@ -69,7 +65,7 @@ export function BooksScreen(): ReactElement {
             </View>
           </Section>
         ))}
-      </ScrollView>
+      </ScrollContent>
     </Screen>
   );
 }
@@ -99,7 +95,6 @@ function BookCell({ book }: { book: Book }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.md },
-  content: { ...COLUMN_STYLE, gap: SPACING.xl },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Two cells share a row, unless a long name or large text needs all of it.
   cell: { minWidth: '50%', flexGrow: 1, flexShrink: 1, padding: SPACING.xs },

@@ -71,6 +71,13 @@ test('clears the selection', async () => {
   expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
 });
 
+// Neither VoiceOver nor TalkBack can focus a checkbox that is nested text.
+test('renders a prose verse as a view for a screen reader', async () => {
+  await renderBible('/bible/JHN/1', { isScreenReaderEnabled: true });
+
+  expect(screen.getByRole('checkbox', { name: /^Verse 2,/ }).type).toBe('View');
+});
+
 test('announces the selection to a screen reader', async () => {
   const { screenReader } = await renderBible('/bible/JHN/1', { isScreenReaderEnabled: true });
 

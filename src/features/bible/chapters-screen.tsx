@@ -76,7 +76,7 @@ function ChapterCell(chapterRef: ChapterRef): ReactElement {
 
 const styles = StyleSheet.create({
   column: { ...COLUMN_STYLE, flex: 1, paddingHorizontal: 0 },
-  heading: { paddingHorizontal: CELL_MARGIN, paddingBottom: SPACING.lg },
+  heading: { paddingHorizontal: CELL_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   cell: {
     minHeight: 56,
     margin: CELL_MARGIN,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeDatabaseStorage } from '../../../test/fakes/fake-database-storage';
 import {
   createSeededDependencies,
   press,
@@ -7,7 +8,10 @@ import {
   runAndSettle,
   typeText,
 } from '../../../test/render-app';
+import { createVerse } from '../../../test/scripture-fixtures';
+import { createTestDependencies } from '../../../test/test-dependencies';
 import { listSchedules } from '../../database/schedule-repository';
+import { completeWelcome } from '../../services/welcome';
 
 const PRAYER_DATA = {
   customPrayers: [{ title: 'Before a meeting', body: 'Help me to be still.' }],
@@ -89,12 +93,29 @@ describe('search', () => {
     expect(screen.getByText('meeting')).toHaveStyle({ backgroundColor: '#F6E3D2' });
   });
 
-  test('explains a chapter that does not exist', async () => {
+  test.each([
+    ['John 30:1', 'John has 21 chapters.'],
+    ['John 1:99', 'John 1 ends at verse 3.'],
+    ['John 1:2', /^John 1:2 is not in the Berean Standard Bible/],
+    ['John 1:1-2:4', 'A passage stays within one chapter'],
+  ])('explains the reference %s', async (queryText, expectedText) => {
+    const verses = [createVerse({ verse: 1 }), createVerse({ verse: 3, endsChapter: true })];
+    const libraryContent = { includesWholeBible: true, verses, curatedPassages: [] };
+    const dependencies = createTestDependencies(new FakeDatabaseStorage({ libraryContent }));
+    await completeWelcome(dependencies);
+    await renderApp(dependencies, '/library');
+
+    await typeText('Search', queryText);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('explains a reference that the fallback library lacks', async () => {
     await renderLibrary();
 
-    await typeText('Search', 'John 30:1');
+    await typeText('Search', 'Esther 8:9');
 
-    expect(screen.getByText('John has 21 chapters.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Esther 8:9 is not among the verses/)).toBeOnTheScreen();
   });
 
   test('says when nothing matches', async () => {

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   badge: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: RADIUS.pill },
 });

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { deleteCustomPrayer } from '../../services/custom-prayers';
@@ -11,6 +12,7 @@ const HISTORY_NOTE = 'History keeps its words on the days you prayed it.';
 interface DeletePrayerButtonProps {
   prayerId: string;
   label: string;
+  icon?: LucideIcon;
   onDeleted: () => void;
 }
 

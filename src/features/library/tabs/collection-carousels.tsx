@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Collection } from '../../../domain/scripture/collections';
 import { Icon } from '../../../ui/icon';
@@ -14,6 +15,8 @@ import { getCollectionSkyPhase } from '../collection-sky';
 import { useTextOption } from '../text-picker-context';
 
 const WINDOW_WIDTH = 104;
+/** The width at which four windows fill the column. */
+const TABLET_WINDOW_WIDTH = 144;
 /** The largest scale at which "Morning" fits `WINDOW_WIDTH`. */
 const WINDOW_MAX_FONT_SCALE = 1.3;
 
@@ -45,6 +48,7 @@ export function CollectionCarousels({
 
 function CollectionButton({ collection }: { collection: Collection }): ReactElement {
   const { primary, background } = useColors();
+  const isTablet = useSafeAreaFrame().width >= COLUMN_STYLE.maxWidth;
   const { tag, title, group } = collection;
   const { isSelected, onPress } = useTextOption({ kind: 'rotate', id: null, collectionTag: tag });
   const label = isSelected ? `${title} collection, Chosen` : `${title} collection`;
@@ -57,7 +61,10 @@ function CollectionButton({ collection }: { collection: Collection }): ReactElem
 
   return (
     <Touchable role="button" aria-label={label} onPress={onPress}>
-      <SkyWindow phase={getCollectionSkyPhase(tag)} width={WINDOW_WIDTH}>
+      <SkyWindow
+        phase={getCollectionSkyPhase(tag)}
+        width={isTablet ? TABLET_WINDOW_WIDTH : WINDOW_WIDTH}
+      >
         <Text
           variant="section"
           isCentered

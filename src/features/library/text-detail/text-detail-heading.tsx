@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +9,7 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { CELL_MAX_FONT_SCALE } from '../../../ui/typography';
 import { openChapter } from '../../bible/bible-navigation';
-import { DeletePrayerButton } from '../../prayers/delete-prayer-button';
 import { BackupOfferBanner } from '../../settings/backup-offer-banner';
-import { closeScreen } from '../../shared/navigation';
 import type { TextDetail } from './use-text-detail';
 
 const MAX_SHORT_TITLE_LENGTH = 32;
@@ -51,43 +48,23 @@ export const TextDetailHeading = memo(function TextDetailHeading({
         >
           {locale === null ? 'Berean Standard Bible' : `My prayer · ${getLanguageName(locale)}`}
         </Text>
-        <View style={styles.links}>
-          {range && (
-            <Button
-              label="Read the chapter"
-              variant="link"
-              onPress={() => openChapter(range, range.verseStart)}
-            />
-          )}
-          {isPrayer && <PrayerLinks prayerId={textRef.id} />}
-        </View>
+        {range && (
+          <Button
+            label="Read the chapter"
+            variant="link"
+            onPress={() => openChapter(range, range.verseStart)}
+            style={styles.chapterLink}
+          />
+        )}
       </View>
     </View>
   );
 });
 
-function PrayerLinks({ prayerId }: { prayerId: string }): ReactElement {
-  return (
-    <>
-      <Button
-        label="Edit"
-        variant="link"
-        onPress={() => router.navigate({ pathname: '/prayer/[id]', params: { id: prayerId } })}
-      />
-      <DeletePrayerButton label="Delete" prayerId={prayerId} onDeleted={closeScreen} />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xxl, paddingBottom: SPACING.sm },
+  container: { gap: SPACING.xxl, paddingBottom: SPACING.xxl },
   heading: { gap: SPACING.xs },
   window: { alignSelf: 'center', marginBottom: SPACING.lg },
-  links: {
-    minHeight: SPACING.lg,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xl,
-  },
+  // The link's touch target already includes space below its label.
+  chapterLink: { alignSelf: 'center', marginBottom: -SPACING.lg },
 });

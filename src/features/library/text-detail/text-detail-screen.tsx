@@ -14,6 +14,7 @@ import { closeScreen } from '../../shared/navigation';
 import { QueryFallback } from '../../shared/query-fallback';
 import { useSettings } from '../../shared/use-settings';
 import { FavouriteButton } from './favourite-button';
+import { PrayerButtons } from './prayer-buttons';
 import { ShareButton } from './share-button';
 import { TextDetailActions } from './text-detail-actions';
 import { TextDetailHeading } from './text-detail-heading';
@@ -39,6 +40,7 @@ export function TextDetailScreen(): ReactElement {
         trailing={
           detail && (
             <>
+              {textRef.kind === 'custom' && <PrayerButtons prayerId={id} />}
               <ShareButton text={detail.text} />
               <FavouriteButton textRef={textRef} isFavourite={isFavourite} />
             </>
