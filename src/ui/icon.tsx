@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from './theme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative icon. Its control or its adjacent text carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -31,4 +31,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -7,33 +7,32 @@ import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
 
-const MAX_CIRCLE_SIZE = 46;
+/** Just under a seventh, so that rounding cannot wrap the last day of a week. */
+export const CELL_WIDTH_PERCENT = 14.28;
+
+const MAX_CIRCLE_SIZE = 44;
 const DOT_SIZE = 6;
 
-interface CalendarDayProps {
-  date: string;
-  /** The names are passed in, because Luxon is too slow to format each cell's date. */
-  weekdayName: string;
-  monthName: string;
+interface DayCircleProps {
+  day: number;
   hasCompletedSession: boolean;
   isSelected: boolean;
   isToday: boolean;
+}
+
+interface CalendarDayProps extends DayCircleProps {
+  date: string;
+  dateLabel: string;
   onSelect: (date: string) => void;
 }
 
 export const CalendarDay = memo(function CalendarDay({
   date,
-  weekdayName,
-  monthName,
-  hasCompletedSession,
-  isSelected,
-  isToday,
+  dateLabel,
   onSelect,
+  ...circleProps
 }: CalendarDayProps): ReactElement {
-  const colors = useColors();
-  const day = Number(date.slice('YYYY-MM-'.length));
-  const dateLabel = `${weekdayName} ${day} ${monthName}`;
-  const dotColor = isSelected ? colors.onPrimary : colors.accent;
+  const { hasCompletedSession, isSelected, isToday } = circleProps;
 
   return (
     <Touchable
@@ -45,37 +44,47 @@ export const CalendarDay = memo(function CalendarDay({
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <View
-        style={[
-          styles.circle,
-          {
-            backgroundColor: isSelected ? colors.primary : colors.surface,
-            borderColor: isToday || isSelected ? colors.primary : colors.surface,
-          },
-        ]}
-      >
-        <Text
-          color={isSelected ? 'onPrimary' : 'text'}
-          maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
-          style={styles.number}
-        >
-          {day}
-        </Text>
-        <View
-          style={[
-            styles.dot,
-            { backgroundColor: dotColor, opacity: hasCompletedSession ? 0.8 : 0 },
-          ]}
-        />
-      </View>
+      <DayCircle {...circleProps} />
     </Touchable>
   );
 });
 
+const DayCircle = memo(function DayCircle({
+  day,
+  hasCompletedSession,
+  isSelected,
+  isToday,
+}: DayCircleProps): ReactElement {
+  const colors = useColors();
+  const backgroundColor = isSelected ? colors.primary : colors.surface;
+  const borderColor = isToday ? colors.primary : backgroundColor;
+  const dotColor = isSelected ? colors.onPrimary : colors.accent;
+
+  return (
+    <View style={[styles.circle, { backgroundColor, borderColor }]}>
+      <Text
+        color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={CELL_MAX_FONT_SCALE}
+        style={styles.number}
+      >
+        {day}
+      </Text>
+      <View
+        style={[styles.dot, { backgroundColor: dotColor, opacity: hasCompletedSession ? 0.8 : 0 }]}
+      />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    width: `${CELL_WIDTH_PERCENT}%`,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   circle: {
-    width: '96%',
+    width: '92%',
     maxWidth: MAX_CIRCLE_SIZE,
     maxHeight: MAX_CIRCLE_SIZE,
     aspectRatio: 1,

@@ -3,7 +3,7 @@ import type { DateTime } from 'luxon';
 import { formatLocalDate } from '../../domain/timestamps';
 import { parseCalendarDate } from '../shared/date-format';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
 /** The bounds are inclusive. Every month here is `YYYY-MM`, and every date `YYYY-MM-DD`. */
@@ -34,17 +34,15 @@ export function listMonths(year: number): string[] {
   return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(january, index));
 }
 
-/** Returns the dates of `month` in rows of seven. A cell outside the month is null. */
-export function listWeeks(month: string, firstWeekday: number): (string | null)[][] {
-  const firstDay = parseCalendarDate(month);
-  const dayCount = firstDay.endOf('month').day;
-  const leadingCellCount = (firstDay.weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const weekCount = Math.ceil((leadingCellCount + dayCount) / DAYS_PER_WEEK);
-
-  return Array.from({ length: weekCount }, (_week, weekIndex) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_cell, columnIndex) => {
-      const day = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCellCount + 1;
-      return day >= 1 && day <= dayCount ? `${month}-${String(day).padStart(2, '0')}` : null;
-    }),
+export function listDates(month: string): string[] {
+  const dayCount = parseCalendarDate(month).daysInMonth ?? 0;
+  return Array.from(
+    { length: dayCount },
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
   );
+}
+
+/** Returns the zero-based column of the first day of `month`. */
+export function getFirstColumnIndex(month: string, firstWeekday: number): number {
+  return (parseCalendarDate(month).weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }

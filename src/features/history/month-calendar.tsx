@@ -15,8 +15,14 @@ import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
 import { formatCalendarDate } from '../shared/date-format';
 import { getWeekdayName, listWeekdays } from '../shared/time-format';
 import { useRegionalPreferences } from '../shared/use-regional-preferences';
-import { CalendarDay } from './calendar-day';
-import { addMonths, listWeeks, type MonthRange } from './calendar-months';
+import { CalendarDay, CELL_WIDTH_PERCENT } from './calendar-day';
+import {
+  addMonths,
+  DAYS_PER_WEEK,
+  getFirstColumnIndex,
+  listDates,
+  type MonthRange,
+} from './calendar-months';
 import { MonthSheet } from './month-sheet';
 
 /** On a narrower screen, "September 2027" would wrap beside the two buttons. */
@@ -45,6 +51,7 @@ export const MonthCalendar = memo(function MonthCalendar({
   const { firstWeekday } = useRegionalPreferences();
   const weekdayNames = listWeekdays(firstWeekday).map(getWeekdayName);
   const monthName = formatCalendarDate(headerProps.month, 'month');
+  const firstColumnIndex = getFirstColumnIndex(headerProps.month, firstWeekday);
 
   return (
     <Card>
@@ -65,26 +72,22 @@ export const MonthCalendar = memo(function MonthCalendar({
             </Text>
           ))}
         </View>
-        {listWeeks(headerProps.month, firstWeekday).map((dates, weekIndex) => (
-          <View key={weekIndex} style={styles.row}>
-            {weekdayNames.map((weekdayName, columnIndex) => {
-              const date = dates[columnIndex];
-              if (!date) return <View key={weekdayName} style={styles.emptyCell} />;
-              return (
-                <CalendarDay
-                  key={weekdayName}
-                  date={date}
-                  weekdayName={weekdayName}
-                  monthName={monthName}
-                  hasCompletedSession={completedDates.includes(date)}
-                  isSelected={date === selectedDate}
-                  isToday={date === currentDate}
-                  onSelect={onSelectDate}
-                />
-              );
-            })}
-          </View>
-        ))}
+        <View style={styles.grid}>
+          <View style={{ width: `${firstColumnIndex * CELL_WIDTH_PERCENT}%` }} />
+          {listDates(headerProps.month).map((date, index) => (
+            // Keying by index reuses the view of each day number in the next month.
+            <CalendarDay
+              key={index}
+              date={date}
+              day={index + 1}
+              dateLabel={`${weekdayNames[(firstColumnIndex + index) % DAYS_PER_WEEK]} ${index + 1} ${monthName}`}
+              hasCompletedSession={completedDates.includes(date)}
+              isSelected={date === selectedDate}
+              isToday={date === currentDate}
+              onSelect={onSelectDate}
+            />
+          ))}
+        </View>
       </View>
     </Card>
   );
@@ -145,5 +148,5 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1, paddingTop: SPACING.xs },
   weekday: { flex: 1, letterSpacing: 0, paddingVertical: SPACING.sm },
-  emptyCell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });
