@@ -23,13 +23,22 @@ export const SCHEDULE_STATES: ScreenState[] = [
     },
   },
   {
-    name: 'schedule-invalid-fields',
+    name: 'schedule-no-weekday',
     open: async (app) => {
       await openStoredSchedule(app);
       await app.press('Monday', 'checkbox');
-      await app.getControl('Name (optional)', 'textbox').fill('Evening prayer '.repeat(3));
       await app.press('Save');
       await app.waitForText('Choose at least one day');
+    },
+  },
+  {
+    name: 'schedule-long-name',
+    open: async (app) => {
+      await openStoredSchedule(app);
+      await app.getControl('Name (optional)', 'textbox').fill('Evening prayer '.repeat(3));
+      await app.press('Save');
+      await app.waitForText('Keep the name to');
+      await app.getControl('Delete this time').scrollIntoViewIfNeeded();
     },
   },
   {

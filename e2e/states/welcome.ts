@@ -1,6 +1,6 @@
 import type { ScreenState } from '../support/screen-state';
 
-const SUNRISE_DURATION_MS = 2000;
+const SUNRISE_DURATION_MS = 2400;
 
 function createPermissionsState(name: string, change): ScreenState {
   return {

@@ -11,7 +11,7 @@ interface BannerProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  /** Buttons of the `link` or `mutedLink` variant. */
+  /** Buttons of the `link` or `neutralLink` variant. */
   children?: ReactNode;
 }
 

@@ -9,7 +9,13 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 type ButtonVariant =
-  'primary' | 'secondary' | 'destructive' | 'link' | 'destructiveLink' | 'mutedLink';
+  | 'primary'
+  | 'secondary'
+  | 'destructive'
+  | 'link'
+  | 'neutralLink'
+  | 'destructiveLink'
+  | 'mutedLink';
 
 /** A variant without `background` is text alone. */
 const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; background?: ColorName }> = {
@@ -17,6 +23,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; background?: C
   secondary: { content: 'text', background: 'surfaceMuted' },
   destructive: { content: 'onPrimary', background: 'danger' },
   link: { content: 'accent' },
+  // For Cancel, because the light accent colour is close to the danger colour.
+  neutralLink: { content: 'textMuted' },
   destructiveLink: { content: 'danger' },
   mutedLink: { content: 'textMuted' },
 };

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginBottom: SPACING.lg,
   },
-  message: { paddingHorizontal: SPACING.xl },
+  message: { maxWidth: 400, alignSelf: 'center', paddingHorizontal: SPACING.xl },
   actions: { gap: SPACING.md, marginTop: SPACING.lg },
 });

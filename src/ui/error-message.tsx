@@ -6,8 +6,14 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
+interface ErrorMessageProps {
+  message: string;
+  /** For a message that cannot scroll. */
+  maxFontScale?: number;
+}
+
 /** A validation or save error, placed beside its field and announced when it appears. */
-export function ErrorMessage({ message }: { message: string }): ReactElement {
+export function ErrorMessage({ message, maxFontScale }: ErrorMessageProps): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -15,7 +21,13 @@ export function ErrorMessage({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.container}>
       <Icon icon={CircleAlert} color="danger" size={18} />
-      <Text role="alert" variant="captionStrong" color="danger" style={styles.text}>
+      <Text
+        role="alert"
+        variant="captionStrong"
+        color="danger"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.text}
+      >
         {message}
       </Text>
     </View>

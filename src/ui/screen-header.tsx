@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.sm,
   },
-  // Equal minimum widths keep the title centred with up to two icons on a side.
-  actions: { minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: 'row' },
+  // Equal minimum widths keep the title centred beside an icon or "Cancel".
+  actions: { minWidth: 76, flexDirection: 'row' },
   trailingActions: { justifyContent: 'flex-end' },
   title: { flex: 1 },
   button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },

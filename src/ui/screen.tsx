@@ -42,10 +42,22 @@ export function ScreenTitle({ title }: { title: string }): ReactElement {
   );
 }
 
+interface ScrollContentProps {
+  /** True when the content scrolls behind the home indicator. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
 /** A scrolling column of sections. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({
+  hasBottomInset = false,
+  children,
+}: ScrollContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = SPACING.xxl + (hasBottomInset ? insets.bottom : 0);
+
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
       {children}
     </ScrollView>
   );

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: SPACING.md, paddingTop: SPACING.xxl, paddingHorizontal: SCREEN_MARGIN },
-  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  heading: { maxWidth: 440, alignSelf: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
 });

@@ -90,7 +90,7 @@ export function MonthSheet({
         })}
       </View>
       <View style={styles.actions}>
-        <Button label="Cancel" variant="link" onPress={onClose} />
+        <Button label="Cancel" variant="neutralLink" onPress={onClose} />
         {selectedMonth !== range.currentMonth && (
           <Button
             label="This month"

@@ -1,32 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Session } from '../../domain/scheduling/session';
 import type { TextLine } from '../../domain/text/prayer-text';
 import { findHistorySession } from '../../services/history';
 import { openSnapshotSession } from '../../services/scheduling/pray-now';
 import { listSessionLines } from '../../services/session-lines';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { PRAYER_TEXT_SCALES } from '../../ui/prayer-text-scale';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { getSkyPhase } from '../../ui/sky/sky-palettes';
-import { SkyWindow } from '../../ui/sky/sky-window';
-import { Text } from '../../ui/text';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
 import { HighlightedText, NO_HIGHLIGHT } from '../prompt/highlighted-text';
-import { formatCalendarDate } from '../shared/date-format';
+import { calculateTextSize } from '../prompt/text-size';
 import { closeScreen } from '../shared/navigation';
 import { PrayButton } from '../shared/pray-button';
 import { useUserQuery } from '../shared/queries';
 import { QueryFallback } from '../shared/query-fallback';
-import { useRegionalPreferences } from '../shared/use-regional-preferences';
 import { useSettings } from '../shared/use-settings';
-import { getCompletionTime, listSessionDetails } from './session-descriptions';
+import { SessionHeading } from './session-heading';
 
-const BASE_FONT_SIZE = 22;
-const BASE_LINE_HEIGHT = 31;
+const PROMPT_TO_PAGE_TEXT_SCALE = 0.8;
 
 /** The words of a completed session as they were prayed, whatever became of their source. */
 export function SessionScreen(): ReactElement {
@@ -46,8 +43,10 @@ export function SessionScreen(): ReactElement {
           <EmptyState
             skyPhases={['dusk']}
             title="This is not in your history"
-            message="Go back to choose another day."
-          />
+            message="It may have been replaced by a restore."
+          >
+            <Button label="Go back" variant="secondary" onPress={closeScreen} />
+          </EmptyState>
         </ScrollContent>
       )}
       {data && <SessionText {...data} />}
@@ -61,29 +60,16 @@ interface SessionTextProps {
 }
 
 function SessionText({ session, lines }: SessionTextProps): ReactElement {
-  const preferences = useRegionalPreferences();
-  const scale = PRAYER_TEXT_SCALES[useSettings().prayerTextSize];
+  const scale = PROMPT_TO_PAGE_TEXT_SCALE * PRAYER_TEXT_SCALES[useSettings().prayerTextSize];
+  const textSize = calculateTextSize(session.textSnapshot, useSafeAreaFrame(), scale);
 
   return (
     <>
       <HighlightedText
-        header={
-          <View style={styles.header}>
-            <SkyWindow phase={getSkyPhase(getCompletionTime(session).hour)} width={84} />
-            <Text variant="label" color="accent" isCentered style={styles.date}>
-              {formatCalendarDate(session.localDate, 'weekdayAndFullDate')}
-            </Text>
-            <Text role="heading" variant="heading" isCentered>
-              {session.titleSnapshot}
-            </Text>
-            <Text variant="caption" color="textMuted" isCentered>
-              {listSessionDetails(session, preferences).join(' · ')}
-            </Text>
-          </View>
-        }
+        header={<SessionHeading session={session} />}
         lines={lines}
         highlight={NO_HIGHLIGHT}
-        textSize={{ fontSize: BASE_FONT_SIZE * scale, lineHeight: BASE_LINE_HEIGHT * scale }}
+        textSize={textSize}
         hasPoetryIndents
       />
       <View style={styles.footer}>
@@ -97,7 +83,5 @@ function SessionText({ session, lines }: SessionTextProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', marginBottom: SPACING.xxl },
-  date: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
   footer: { ...COLUMN_STYLE, paddingVertical: SPACING.md },
 });

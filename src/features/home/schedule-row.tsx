@@ -32,11 +32,11 @@ export const ScheduleRow = memo(function ScheduleRow({
   const isEnabled = toggleMutation.isPending ? toggleMutation.variables : schedule.enabled;
   const isActive = isEnabled && !isPaused;
   const timeLabel = formatTime(schedule, preferences);
+  const inactiveLabel = isEnabled ? 'Paused' : 'Off';
   const details = [
-    describeWeekdays(schedule.weekdays, preferences.firstWeekday),
+    isActive ? describeWeekdays(schedule.weekdays, preferences.firstWeekday) : inactiveLabel,
     describeScheduleText(schedule.textRef, schedule.textTitle),
   ];
-  if (!isActive) details.unshift(isEnabled ? 'Paused' : 'Off');
 
   return (
     <View style={styles.row}>

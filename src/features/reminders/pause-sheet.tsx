@@ -31,7 +31,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
           onPress={() => pauseMutation.mutate(duration, { onSuccess: onClose })}
         />
       ))}
-      <Button label="Cancel" variant="link" onPress={onClose} />
+      <Button label="Cancel" variant="neutralLink" onPress={onClose} />
     </Sheet>
   );
 }

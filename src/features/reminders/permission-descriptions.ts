@@ -38,7 +38,7 @@ export const PERMISSION_DESCRIPTIONS: Record<NotificationPermission, PermissionD
     icon: AlarmClock,
     title: 'Alarms and reminders',
     granted: 'Reminders come on the minute.',
-    denied: 'To remind you on the minute, and not up to an hour late.',
+    denied: 'Without it, a reminder can come as much as an hour late.',
     actionLabel: 'Allow exact times',
   },
   fullScreen: {
@@ -64,7 +64,7 @@ export function describeDelivery(permissions: NotificationPermissions): string {
   }
   const delivery =
     permissions.fullScreen === 'granted'
-      ? 'At a prayer time, the verse fills your locked screen. Unlocked, you get a notification.'
+      ? 'At a prayer time, the verse fills your locked screen. While you are using the phone, it comes as a notification.'
       : 'At a prayer time, a notification arrives. Tap it, and the verse fills the screen.';
   return permissions.exactAlarms === 'denied' ? `${delivery} It may come late.` : delivery;
 }

@@ -34,7 +34,7 @@ export function ReminderCheckScreen(): ReactElement {
   const statusQuery = useNotificationStatus();
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="Reminders" onBack={closeScreen} />
       {statusQuery.data ? (
         <ReminderCheck status={statusQuery.data} />
@@ -53,7 +53,7 @@ function ReminderCheck({ status }: { status: NotificationStatus }): ReactElement
   const canNotify = status.notifications === 'granted';
 
   return (
-    <ScrollContent>
+    <ScrollContent hasBottomInset>
       <PageIntroduction
         title={summarizeNotificationStatus(status)}
         message={describeDelivery(status)}

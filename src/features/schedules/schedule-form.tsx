@@ -21,6 +21,9 @@ import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useScheduleForm, type ScheduleFormState } from './use-schedule-form';
 import { WeekdayField } from './weekday-field';
 
+/** The footer does not scroll, so larger messages would leave the fields no height. */
+const FOOTER_MAX_FONT_SCALE = 1.5;
+
 const DELETE_CONFIRMATION = {
   title: 'Delete this prayer time?',
   message: 'Its reminders will stop. History keeps what you have prayed.',
@@ -93,9 +96,16 @@ function SaveFooter({ form }: { form: ScheduleFormState }): ReactElement {
   return (
     <View style={[styles.footer, { backgroundColor: background, borderColor: border }]}>
       <View style={styles.footerColumn}>
-        {saveMessage !== undefined && <ErrorMessage message={saveMessage} />}
+        {saveMessage !== undefined && (
+          <ErrorMessage message={saveMessage} maxFontScale={FOOTER_MAX_FONT_SCALE} />
+        )}
         {invalidFields.length > 0 && (
-          <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            isCentered
+            maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}
+          >
             {`Not saved yet. Check ${invalidFields.join(' and ')}.`}
           </Text>
         )}

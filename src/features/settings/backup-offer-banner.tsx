@@ -58,7 +58,7 @@ function BackupOffer(): ReactElement | null {
         isBusy={directoryMutation.isPending}
         onPress={directoryMutation.mutate}
       />
-      <Button label="No, thank you" variant="mutedLink" onPress={() => setIsDismissed(true)} />
+      <Button label="No, thank you" variant="neutralLink" onPress={() => setIsDismissed(true)} />
     </Banner>
   );
 }

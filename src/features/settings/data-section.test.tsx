@@ -257,6 +257,18 @@ describe('recovery', () => {
     expect(screen.getByRole('heading', { name: 'Old title' })).toBeVisible();
   });
 
+  test('stays open and explains a failed restore', async () => {
+    const { dependencies } = await renderRecovery();
+    await pickFile(dependencies);
+    jest
+      .spyOn(dependencies.databaseStorage, 'openReplacementDatabase')
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await press('Restore');
+
+    expect(screen.getByText(/^It could not be restored/)).toBeOnTheScreen();
+  });
+
   test('opens Home with the data of a restored file', async () => {
     const { dependencies, openSpy } = await renderRecovery();
     await pickFile(dependencies);

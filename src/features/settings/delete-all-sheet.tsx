@@ -28,7 +28,7 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
       >
         <ExportFirstButton />
         <Button label="Continue" variant="destructive" onPress={() => setHasConfirmedOnce(true)} />
-        <Button label="Cancel" variant="link" onPress={onClose} />
+        <Button label="Cancel" variant="neutralLink" onPress={onClose} />
       </StepSheet>
     );
   }

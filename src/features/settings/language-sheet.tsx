@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findNearestLocale, SPEECH_LANGUAGES } from '../../domain/speech/languages';
 import { Card } from '../../ui/card';
@@ -24,7 +22,6 @@ export function LanguageSheet({
   onSelect,
   onClose,
 }: LanguageSheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const phoneLocale = useRegionalPreferences().locale;
   const suggestedLocales = [selectedLocale, phoneLocale].map(findNearestLocale);
   const groups = [
@@ -46,7 +43,7 @@ export function LanguageSheet({
   return (
     <SheetFrame title="Language" isFullHeight onClose={onClose}>
       <ScreenHeader title="Language" leading={<HeaderButton label="Cancel" onPress={onClose} />} />
-      <ScrollContent>
+      <ScrollContent hasBottomInset>
         <Text variant="caption" color="textMuted" isCentered>
           Scripture is always spoken in English. Each of your own prayers can have its own language.
         </Text>
@@ -65,7 +62,6 @@ export function LanguageSheet({
             </Card>
           </Section>
         ))}
-        <View style={{ height: insets.bottom }} />
       </ScrollContent>
     </SheetFrame>
   );

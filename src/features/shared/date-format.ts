@@ -1,12 +1,15 @@
 import { DateTime } from 'luxon';
 
+/** A no-break space keeps a day on the line of its month. */
 const DATE_PATTERNS = {
   /** Friday 8 January */
-  weekdayAndDate: 'cccc d MMMM',
+  weekdayAndDate: 'cccc d\u00A0MMMM',
   /** Friday 8 January 2027 */
-  weekdayAndFullDate: 'cccc d MMMM yyyy',
+  weekdayAndFullDate: 'cccc d\u00A0MMMM yyyy',
   /** 8 January 2027 */
-  fullDate: 'd MMMM yyyy',
+  fullDate: 'd\u00A0MMMM yyyy',
+  /** 8 January */
+  date: 'd\u00A0MMMM',
   /** January 2027 */
   monthAndYear: 'MMMM yyyy',
   /** Jan 2027 */

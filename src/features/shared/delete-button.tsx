@@ -1,14 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Dependencies } from '../../services/dependencies';
 import { Button } from '../../ui/button';
 import { ErrorMessage } from '../../ui/error-message';
+import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
 import { useServiceMutation } from './queries';
 
 interface DeleteButtonProps {
   label: string;
+  /** Shown instead of the label. */
+  icon?: LucideIcon;
   confirmation: { title: string; message: string };
   deleteRecord: (dependencies: Dependencies) => Promise<void>;
   onDeleted: () => void;
@@ -17,6 +21,7 @@ interface DeleteButtonProps {
 /** Deletes one record after a confirmation. A failure is shown in the sheet, which stays open. */
 export function DeleteButton({
   label,
+  icon,
   confirmation,
   deleteRecord,
   onDeleted,
@@ -37,7 +42,11 @@ export function DeleteButton({
 
   return (
     <>
-      <Button label={label} variant="destructiveLink" onPress={openSheet} />
+      {icon ? (
+        <IconButton icon={icon} label={label} onPress={openSheet} />
+      ) : (
+        <Button label={label} variant="destructiveLink" onPress={openSheet} />
+      )}
       {isSheetOpen && (
         <Sheet {...confirmation} onClose={closeSheet}>
           {deleteMutation.isError && <ErrorMessage message="It could not be deleted. Try again." />}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { FadeIn } from '../../ui/fade-in';
+import { ScrollContent } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
-import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 
 /** Slow enough that a typical local query finishes before the spinner is noticeable. */
 const SPINNER_FADE_DURATION_MS = 2000;
@@ -20,7 +21,7 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
 
   if (query.isError) {
     return (
-      <View style={styles.container}>
+      <ScrollContent>
         <EmptyState
           skyPhases={['dusk']}
           title="This could not be opened"
@@ -28,22 +29,17 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
         >
           <Button label="Try again" variant="secondary" onPress={query.refetch} />
         </EmptyState>
-      </View>
+      </ScrollContent>
     );
   }
 
   return (
-    <FadeIn durationMs={SPINNER_FADE_DURATION_MS} style={styles.container}>
+    <FadeIn durationMs={SPINNER_FADE_DURATION_MS} style={styles.spinner}>
       <ActivityIndicator aria-label="Loading" color={colors.accent} />
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    ...COLUMN_STYLE,
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingVertical: SPACING.xxl,
-  },
+  spinner: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xxl },
 });

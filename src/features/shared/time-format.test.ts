@@ -16,7 +16,7 @@ test.each([
   ['2027-03-27T20:00', 'tonight'],
   ['2027-03-28T07:00', 'tomorrow'],
   ['2027-03-29T07:00', 'Monday'],
-  ['2027-04-03T00:00', '3 April'],
+  ['2027-04-03T00:00', '3\u00A0April'],
 ])('on the day before a clock change, names %s "%s"', (localTime, expected) => {
   const parseTime = (text) => DateTime.fromISO(text, { zone: 'Europe/London' });
 

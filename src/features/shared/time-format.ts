@@ -2,6 +2,8 @@ import type { DateTime } from 'luxon';
 
 import type { RegionalPreferences } from '../../adapters/localization';
 import type { TimeOfDay } from '../../adapters/time-picker';
+import { formatLocalDate } from '../../domain/timestamps';
+import { formatCalendarDate } from './date-format';
 
 const WEEKDAY_NAMES = [
   'Monday',
@@ -56,7 +58,7 @@ export function formatUpcomingDay(time: DateTime, currentTime: DateTime): string
   if (dayCount === 0) return time.hour >= FIRST_NIGHT_HOUR ? 'tonight' : 'today';
   if (dayCount === 1) return 'tomorrow';
   if (dayCount < 7) return getWeekdayName(time.weekday);
-  return time.toFormat('d MMMM', { locale: 'en' });
+  return formatCalendarDate(formatLocalDate(time), 'date');
 }
 
 /** Returns "tonight at 10:00 PM", "Monday at 7:00 AM" or, from a week ahead, "15 January at …". */

@@ -21,7 +21,7 @@ export function IntroductionStep({ onContinue }: { onContinue: () => void }): Re
   return (
     <WelcomeLayout
       title={'Let the Word\nmeet your day.'}
-      message="At the times you choose, a verse appears. Speak&nbsp;it&nbsp;aloud, or read&nbsp;it&nbsp;quietly."
+      message="At the times you choose, a verse appears. Speak&nbsp;it&nbsp;aloud, or read it&nbsp;quietly."
       prefersLargeTitle
     >
       <View style={styles.statements}>

@@ -8,8 +8,10 @@ import { Text } from '../../ui/text';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
 import { SkyScrollView } from '../shared/sky-scroll-view';
 
-/** The window height below which the large title and its margin would push the controls away. */
-const MIN_HEIGHT_FOR_LARGE_TITLE = 740;
+/** In a shorter window, the title is one size smaller so that the controls stay in view. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+const NARROW_COLUMN_STYLE = { ...COLUMN_STYLE, maxWidth: 480 };
+const SUN_RADIUS_TO_WINDOW_RATIO = 0.05;
 
 interface WelcomeLayoutProps {
   title: string;
@@ -27,14 +29,17 @@ export function WelcomeLayout({
 }: WelcomeLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
-  const hasLargeTitle = prefersLargeTitle && height >= MIN_HEIGHT_FOR_LARGE_TITLE;
+  const sunRadius = Math.round(height * SUN_RADIUS_TO_WINDOW_RATIO);
+  const isWindowTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const hasLargeTitle = prefersLargeTitle && isWindowTall;
+  const smallerTitleVariant = prefersLargeTitle || isWindowTall ? 'title' : 'heading';
 
   return (
     <SkyScrollView phase="dawn" bottomColor={SKY_PALETTES.dawn.hills[3]}>
       <Sky
         phase="dawn"
-        minLandscapeHeight={hasLargeTitle ? 160 : 88}
-        sunRadius={hasLargeTitle ? 46 : 32}
+        minLandscapeHeight={3 * sunRadius}
+        sunRadius={sunRadius}
         isSunRising
         footer={
           <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
@@ -44,7 +49,7 @@ export function WelcomeLayout({
         style={styles.sky}
       >
         <View style={[styles.heading, hasLargeTitle && styles.largeHeading]}>
-          <Text role="heading" variant={hasLargeTitle ? 'display' : 'title'} isCentered>
+          <Text role="heading" variant={hasLargeTitle ? 'display' : smallerTitleVariant} isCentered>
             {title}
           </Text>
           <Text color="textMuted" isCentered style={styles.message}>
@@ -58,8 +63,14 @@ export function WelcomeLayout({
 
 const styles = StyleSheet.create({
   sky: { flexGrow: 1 },
-  heading: { ...COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.xl },
-  largeHeading: { gap: SPACING.lg, paddingTop: 68 },
-  message: { lineHeight: 24 },
-  footer: { ...COLUMN_STYLE, maxWidth: 480, gap: SPACING.xs },
+  heading: {
+    ...NARROW_COLUMN_STYLE,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xl,
+  },
+  largeHeading: { gap: SPACING.lg, paddingTop: 56 },
+  message: { maxWidth: 360, alignSelf: 'center', lineHeight: 24 },
+  footer: { ...NARROW_COLUMN_STYLE, gap: SPACING.xs },
 });

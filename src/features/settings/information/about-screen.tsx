@@ -39,9 +39,9 @@ export function AboutScreen(): ReactElement {
   const version = Constants.expoConfig?.version;
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="About" onBack={closeScreen} />
-      <ScrollContent>
+      <ScrollContent hasBottomInset>
         <View style={styles.identity}>
           <SkyWindow phase="dawn" width={96} />
           <Text role="heading" variant="title" isCentered style={styles.name}>

@@ -62,9 +62,9 @@ const PRIVACY_TOPICS: readonly Topic[] = [
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="Your privacy" onBack={closeScreen} />
-      <ScrollContent>
+      <ScrollContent hasBottomInset>
         <PageIntroduction
           title="Your prayers are your own"
           message="Verse Prayer has no account, no advertising and no analytics. The app itself never connects to the internet."

@@ -16,7 +16,6 @@ interface ChoiceSettingRowProps<Name extends keyof Settings> {
   settingName: Name;
   icon: LucideIcon;
   title: string;
-  subtitle?: string;
   options: readonly { value: Settings[Name]; label: string }[];
   /** Shown below the control. */
   children?: ReactNode;

@@ -64,7 +64,7 @@ export function RestoreSheet({
         message={
           fileError
             ? `${describeFileError(fileError, preferences)}\nNothing on this phone has changed.`
-            : 'Choose a backup or export from Verse Prayer. You will see what it holds before anything changes.'
+            : 'Choose a backup or an export. You will see what it holds before anything changes.'
         }
         onClose={closeSheet}
       >
@@ -73,7 +73,7 @@ export function RestoreSheet({
           isBusy={pickMutation.isPending}
           onPress={pickMutation.mutate}
         />
-        <Button label="Cancel" variant="link" onPress={closeSheet} />
+        <Button label="Cancel" variant="neutralLink" onPress={closeSheet} />
       </StepSheet>
     );
   }
@@ -88,7 +88,7 @@ export function RestoreSheet({
       >
         <FileSummary file={file} />
         {restoreMutation.isError && (
-          <ErrorMessage message="It could not be restored, and nothing has been lost. If your phone is short of space, free a little and try again." />
+          <ErrorMessage message="It could not be restored. Nothing has been lost. If your phone is short of space, free a little and try again." />
         )}
         {replacesData && <ExportFirstButton />}
         <Button
@@ -97,7 +97,7 @@ export function RestoreSheet({
           isBusy={restoreMutation.isPending}
           onPress={() => restoreMutation.mutate(file)}
         />
-        <Button label="Cancel" variant="link" onPress={closeSheet} />
+        <Button label="Cancel" variant="neutralLink" onPress={closeSheet} />
       </StepSheet>
     );
   }
