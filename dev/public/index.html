@@ -23,6 +23,11 @@
       #panel {
         display: none;
       }
+      /* A phone takes the thickness and position of an underline from the font. */
+      span {
+        text-decoration-thickness: from-font !important;
+        text-underline-position: from-font;
+      }
       /* A covered screen keeps its layout, as on a phone. At 0 × 0, FlashList renders every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
