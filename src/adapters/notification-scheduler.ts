@@ -17,8 +17,6 @@ export interface NotificationScheduler {
   readonly reportsBackgroundDelivery: boolean;
 
   getPermissions(): Promise<NotificationPermissions>;
-  /** Shows the dialog for the `notifications` permission, if the system still offers it. */
-  requestPermission(): Promise<void>;
   openPermissionSettings(permission: NotificationPermission): Promise<void>;
 
   /** Returns the stored triggers. On Android, a stored trigger may have lost its alarm. */

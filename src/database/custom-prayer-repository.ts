@@ -5,7 +5,7 @@ import { insertRows } from './insert-rows';
 const SELECT_PRAYERS = `SELECT id, title, body, locale, created_at AS createdAt, updated_at AS updatedAt
   FROM custom_prayers`;
 
-// 400 characters fill a list row on a tablet.
+// 400 characters are more than a list row shows.
 const SELECT_SUMMARIES = `SELECT id, title, substr(body, 1, 400) AS bodyPrefix, created_at AS createdAt
   FROM custom_prayers`;
 

@@ -46,7 +46,7 @@ export async function getPermissions(): Promise<NotificationPermissions> {
   };
 }
 
-export async function requestPermission(): Promise<void> {
+async function requestPermission(): Promise<void> {
   await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
 }
 

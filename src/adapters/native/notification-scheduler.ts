@@ -4,11 +4,7 @@ import notifee, { AlarmType, TriggerType, type TriggerNotification } from 'react
 import type { NotificationTrigger } from '../../domain/scheduling/notification-trigger';
 import type { NotificationScheduler } from '../notification-scheduler';
 import { ANDROID_CHANNELS, createNotification, IOS_PROMPT_CATEGORY } from './notification-content';
-import {
-  getPermissions,
-  openPermissionSettings,
-  requestPermission,
-} from './notification-permissions';
+import { getPermissions, openPermissionSettings } from './notification-permissions';
 
 function decodeTrigger({ notification, trigger }: TriggerNotification): NotificationTrigger {
   return {
@@ -32,7 +28,6 @@ export function createNotificationScheduler(): NotificationScheduler {
   return {
     reportsBackgroundDelivery: Platform.OS === 'android',
     getPermissions,
-    requestPermission,
     openPermissionSettings,
 
     async listTriggers() {

@@ -19,17 +19,13 @@ const QUOTATION_OR_MARK_PATTERN = new RegExp(
   'gu',
 );
 
-/** More than an excerpt shows, and far less than a chapter. */
-const PASSAGE_OPENING_LENGTH = 200;
-
 export function createPassageHit(passage: Passage): SearchHit {
   const { id, reference, preview } = createPassagePreview(passage);
-  const opening = preview.slice(0, PASSAGE_OPENING_LENGTH);
   return {
     textRef: { kind: 'library', id },
     title: reference,
     markedTitleRanges: [],
-    excerpt: createExcerpt(opening, () => [], balanceQuotationMarks),
+    excerpt: { text: preview, markedRanges: [] },
   };
 }
 

@@ -70,7 +70,7 @@ export function PrayerForm({ prayerId, isNew, initialValues }: PrayerFormProps):
         <PrayerTextField
           name="title"
           control={control}
-          placeholder="Name your prayer"
+          placeholder="A short name"
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('body')}

@@ -39,6 +39,18 @@ test('returns to Home, which lists the saved schedule', async () => {
   expect(screen.getByRole('button', { name: '9:05 PM, Every day, Psalm 118:24' })).toBeVisible();
 });
 
+test('ignores Save while the previous save is running', async () => {
+  const { userDatabase } = await renderApp(await createSeededDependencies(), '/schedule/new');
+  const transactionSpy = jest
+    .spyOn(userDatabase, 'runTransaction')
+    .mockReturnValue(new Promise(() => {}));
+
+  await press('Save');
+  await press('Save');
+
+  expect(transactionSpy).toHaveBeenCalledTimes(1);
+});
+
 test('rejects a schedule without a weekday', async () => {
   const dependencies = await createSeededDependencies({ schedules: [{ weekdays: [1] }] });
   await renderApp(dependencies, '/schedule/schedule-1');

@@ -20,14 +20,6 @@ export async function getNotificationStatus(
   };
 }
 
-export async function requestNotificationPermission(
-  dependencies: SchedulingDependencies,
-): Promise<NotificationStatus> {
-  await dependencies.notificationScheduler.requestPermission();
-  await reconcileNotifications(dependencies);
-  return getNotificationStatus(dependencies);
-}
-
 /** Opens the system's page or dialog for `permission`. */
 export async function openPermissionSettings(
   dependencies: SchedulingDependencies,

@@ -4,7 +4,7 @@ import { openDueSession } from './due-session';
 import { handleAppForeground, handleAppLaunch, handleNotificationEvent } from './lifecycle';
 import {
   getNotificationStatus,
-  requestNotificationPermission,
+  openPermissionSettings,
   sendTestReminder,
 } from './notification-status';
 import { cancelAllNotifications, reconcileNotifications } from './reconcile-notifications';
@@ -171,7 +171,7 @@ test('granting the permission creates the triggers that iOS rejected without it'
   scheduler.shouldRejectTrigger = () => scheduler.permissions.notifications === 'denied';
   await addSchedule(dependencies, '06:30');
 
-  await requestNotificationPermission(dependencies);
+  await openPermissionSettings(dependencies, 'notifications');
 
   expect(listTriggerTimes(dependencies)[0]).toBe('2027-01-08T06:30Z');
 });
