@@ -18,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ skyPhases, title, message, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.windows}>
+      <View style={skyPhases.length > 0 && styles.windows}>
         {skyPhases.map((phase) => (
           <SkyWindow key={phase} phase={phase} width={skyPhases.length === 1 ? 72 : 42} />
         ))}

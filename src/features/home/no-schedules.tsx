@@ -7,13 +7,15 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { useServiceMutation } from '../shared/queries';
 import { SaveFailureSheet } from '../shared/save-failure-sheet';
+import { useIsWindowTall } from '../shared/use-is-window-tall';
 
 export function NoSchedules(): ReactElement {
+  const isWindowTall = useIsWindowTall();
   const starterMutation = useServiceMutation(createStarterSchedules);
 
   return (
     <EmptyState
-      skyPhases={['dawn', 'day', 'night']}
+      skyPhases={isWindowTall ? ['dawn', 'day', 'night'] : []}
       title="No prayer times yet"
       message={'Choose a moment in your day,\nand a verse will meet you there.'}
     >

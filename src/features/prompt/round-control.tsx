@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { RADIUS, SKY_COLORS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { CELL_MAX_FONT_SCALE } from '../../ui/typography';
-import { useIsWindowTall } from './use-is-window-tall';
+import { useIsWindowTall } from '../shared/use-is-window-tall';
 
 const CIRCLE_SIZE = 72;
 const COMPACT_CIRCLE_SIZE = 60;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
 import { SkyTitle } from './sky-title';
-import { useIsWindowTall } from './use-is-window-tall';
+import { useIsWindowTall } from '../shared/use-is-window-tall';
 
 interface SkyHeaderProps {
   title: string;

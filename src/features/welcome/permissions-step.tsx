@@ -27,7 +27,7 @@ export function PermissionsStep({
       message={
         canNotify
           ? describeDelivery(status)
-          : 'Without notifications this phone stays quiet, and the verse waits until you open the app.'
+          : 'Without notifications this phone stays quiet at a prayer time.'
       }
     >
       {status && (

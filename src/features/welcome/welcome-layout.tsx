@@ -7,9 +7,8 @@ import { SKY_PALETTES } from '../../ui/sky/sky-palettes';
 import { Text } from '../../ui/text';
 import { COLUMN_STYLE, SPACING } from '../../ui/tokens';
 import { SkyScrollView } from '../shared/sky-scroll-view';
+import { useIsWindowTall } from '../shared/use-is-window-tall';
 
-/** In a shorter window, the title is one size smaller so that the controls stay in view. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
 const NARROW_COLUMN_STYLE = { ...COLUMN_STYLE, maxWidth: 480 };
 const SUN_RADIUS_TO_WINDOW_RATIO = 0.05;
 
@@ -30,7 +29,7 @@ export function WelcomeLayout({
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const sunRadius = Math.round(height * SUN_RADIUS_TO_WINDOW_RATIO);
-  const isWindowTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowTall = useIsWindowTall();
   const hasLargeTitle = prefersLargeTitle && isWindowTall;
   const smallerTitleVariant = prefersLargeTitle || isWindowTall ? 'title' : 'heading';
 
@@ -38,7 +37,7 @@ export function WelcomeLayout({
     <SkyScrollView phase="dawn" bottomColor={SKY_PALETTES.dawn.hills[3]}>
       <Sky
         phase="dawn"
-        minLandscapeHeight={3 * sunRadius}
+        minLandscapeHeight={(isWindowTall ? 3 : 2.25) * sunRadius}
         sunRadius={sunRadius}
         isSunRising
         footer={

@@ -37,13 +37,15 @@ export const Landscape = memo(function Landscape({
         </Defs>
         <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </StretchedSvg>
-      <Sun
-        color={sunColor}
-        radius={sunRadius * sunScale}
-        x={sunX}
-        y={sunY}
-        isRising={isSunRising}
-      />
+      <View style={[StyleSheet.absoluteFill, styles.sunClip]}>
+        <Sun
+          color={sunColor}
+          radius={sunRadius * sunScale}
+          x={sunX}
+          y={sunY}
+          isRising={isSunRising}
+        />
+      </View>
       <View style={styles.hills}>
         <StretchedSvg viewBox="0 0 390 120">
           {HILL_PATHS.map((path, index) => (
@@ -56,6 +58,8 @@ export const Landscape = memo(function Landscape({
 });
 
 const styles = StyleSheet.create({
+  // In a short landscape, the bottom of the sun would otherwise show below the hills.
+  sunClip: { overflow: 'hidden' },
   // The hills extend past each edge, so that pixel rounding exposes none of the gradient.
   hills: { position: 'absolute', top: '58%', left: -1, right: -1, bottom: -2 },
 });
